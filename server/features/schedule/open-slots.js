@@ -1,0 +1,36 @@
+import { sql } from 'kysely';
+import { isPractising } from '#rules/accounts/licence.js';
+import { openSlots } from '#rules/schedule/slots.js';
+import { HOUR } from '#rules/time.js';
+
+// No session is longer, which bounds the search for those that reach into a range.
+const LONGEST_SESSION = HOUR;
+
+async function readCalendar(db, providerId, from, to) {
+  const [earliest, latest] = [new Date(from - LONGEST_SESSION), new Date(to + LONGEST_SESSION)];
+  const { rows } = await sql`
+    select
+      (select coalesce(json_agg(rules), '[]') from (
+        select weekday, start_time, end_time, session_minutes, price_minor, currency
+        from availability_rules where provider_id = ${providerId}
+      ) as rules) as rules,
+      (select coalesce(json_agg(busy), '[]') from (
+        select starts_at, ends_at from availability_blocks
+        where provider_id = ${providerId} and ends_at > ${earliest} and starts_at < ${latest}
+        union all
+        select starts_at, ends_at from sessions
+        where provider_id = ${providerId} and starts_at > ${earliest} and starts_at < ${latest} and status <> 'cancelled'
+      ) as busy) as busy`.execute(db);
+  return rows[0];
+}
+
+/** Slots that start in [from, to): none in the past, and none that outlasts the licence. */
+export async function findOpenSlots({ db, clock }, provider, range) {
+  if (!isPractising(provider) || provider.closed_at) return [];
+  const from = Math.max(range.from, clock.now());
+  const to = Number(range.to);
+  const calendar = await readCalendar(db, provider.id, from, to);
+  return openSlots({ ...calendar, zone: provider.timezone, from, to }).filter(
+    slot => slot.ends_at <= provider.licence_ends_at,
+  );
+}
