@@ -1,0 +1,17 @@
+export { default as account } from './account.json';
+export { default as call } from './call.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as documents } from './documents.json';
+export { default as finances } from './finances.json';
+export { default as notes } from './notes.json';
+export { default as offline } from './offline.json';
+export { default as patients } from './patients.json';
+export { default as plans } from './plans.json';
+export { default as prescriptions } from './prescriptions.json';
+export { default as review } from './review.json';
+export { default as schedule } from './schedule.json';
+export { default as sessions } from './sessions.json';
+export { default as settings } from './settings.json';
+export { default as team } from './team.json';
+export { default as today } from './today.json';

@@ -1,0 +1,25 @@
+import { FormikProvider } from 'formik';
+import { useForm } from '@hooks/useForm';
+import { withReason } from '#rules/fields.js';
+import { SubmitButton, TextField } from './form';
+import { Sheet } from './ui';
+
+/** Confirms a step that needs a written reason. `onConfirm` gets `{reason}`; `children` say what will happen. */
+export function ReasonSheet({ title, label, confirm, onConfirm, onClose, children }) {
+  const form = useForm({
+    schema: withReason,
+    initialValues: { reason: '' },
+    async onSubmit(request) {
+      await onConfirm(request);
+      onClose();
+    },
+  });
+  return (
+    <FormikProvider value={form}>
+      <Sheet title={title} onClose={onClose} footer={<SubmitButton variant="danger" title={confirm} />}>
+        {children}
+        <TextField name="reason" label={label} multiline />
+      </Sheet>
+    </FormikProvider>
+  );
+}

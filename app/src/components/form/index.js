@@ -1,0 +1,8 @@
+// Each of these goes inside <FormikProvider value={useForm(…)}>.
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { FieldFrame, useFormField } from './FieldFrame';
+export { FileField } from './FileField';
+export { OptionSheet, PickerField } from './PickerField';
+export { SubmitButton } from './SubmitButton';
+export { EmailField, PasswordField, TextField } from './TextField';

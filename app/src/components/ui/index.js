@@ -1,0 +1,15 @@
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card, Divider } from './Card';
+export { Chip, Chips } from './Chips';
+export { Icon } from './Icon';
+export { Input, inputBox, SearchInput } from './Input';
+export { Notice } from './Notice';
+export { ListPage, Page } from './Page';
+export { Fact, IconTile, ListRow } from './Rows';
+export { Sheet } from './Sheet';
+export { Row, Stack } from './Stack';
+export { Empty, Loaded, LoadFailed, ShowMore, Skeleton } from './States';
+export { Tappable } from './Tappable';
+export { Hint, Text } from './Text';

@@ -1,0 +1,26 @@
+// Each picker gives `{name, size, part}`, where `part` goes into a FormData, or null if cancelled.
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { launchImageLibrary } from 'react-native-image-picker';
+
+export async function pickDocument() {
+  try {
+    const [{ uri, name, type, size }] = await pick({ type: [types.pdf, types.images] });
+    return { name, size, part: { uri, name, type } };
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
+
+export async function pickImage() {
+  // "compatible" turns HEIC into JPEG.
+  const result = await launchImageLibrary({
+    mediaType: 'photo',
+    assetRepresentationMode: 'compatible',
+    quality: 0.9,
+  });
+  if (result.didCancel) return null;
+  if (result.errorCode) throw new Error(result.errorCode);
+  const [{ uri, fileName: name, type, fileSize: size }] = result.assets;
+  return { name, size, part: { uri, name, type } };
+}

@@ -1,0 +1,2 @@
+export const signedOutScreens = { SignIn: () => null };
+export const licenceScreens = {};

@@ -1,0 +1,2 @@
+export const chatScreens = {};
+export const ChatsTab = () => null;

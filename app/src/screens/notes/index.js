@@ -1,0 +1,2 @@
+export const noteScreens = {};
+export const PatientNotes = () => null;

@@ -1,0 +1,2 @@
+export const PatientsTab = () => null;
+export const patientScreens = {};

@@ -1,0 +1,2 @@
+export const planScreens = {};
+export const PatientPlans = () => null;

@@ -1,0 +1,3 @@
+export const prescriptionScreens = {};
+export const PatientPrescriptions = () => null;
+export const CurrentMedicines = () => null;

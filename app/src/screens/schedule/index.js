@@ -1,0 +1,2 @@
+export const scheduleScreens = {};
+export const ScheduleTab = () => null;

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export const useOverlays = create(() => ({ toast: null, question: null }));
+
+export const toast = (text, tone = 'success') => useOverlays.setState({ toast: { text, tone } });
+
+/** Asks in a bottom sheet, given `{title, body, confirm, decline?, danger?}`. Gives true or false. */
+export const ask = question =>
+  new Promise(resolve => {
+    useOverlays.getState().question?.answer(false);
+    function answer(confirmed) {
+      useOverlays.setState({ question: null });
+      resolve(confirmed);
+    }
+    useOverlays.setState({ question: { ...question, answer } });
+  });
