@@ -17,7 +17,7 @@ const appLayers = APP_LAYERS.map((layer, depth) => ({
 }));
 
 export default [
-  { ignores: ['app/web/dist', 'app/android', 'app/ios', '.data'] },
+  { ignores: ['app/web/dist', 'app/build', 'app/android', 'app/ios', '.data'] },
   ...reactNative,
   {
     files: ['**/*.js', '**/*.mjs'],

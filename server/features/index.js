@@ -1,18 +1,12 @@
 import { accounts } from './accounts/index.js';
 import { calls } from './calls/index.js';
-import { chat } from './chat/index.js';
-import { deletion } from './deletion/index.js';
 import { files } from './files/index.js';
 import { finances } from './finances/index.js';
-import { notes } from './notes/index.js';
 import { patients } from './patients/index.js';
-import { plans } from './plans/index.js';
 import { prescriptions } from './prescriptions/index.js';
-import { referrals } from './referrals/index.js';
 import { schedule } from './schedule/index.js';
 import { service } from './service/index.js';
 import { sessions } from './sessions/index.js';
-import { statements } from './statements/index.js';
 
 /**
  * A feature is `{name}` with any of: `routes`, `frames` (socket), `jobs`, `reactions`,
@@ -26,12 +20,6 @@ export const features = [
   schedule,
   sessions,
   calls,
-  notes,
-  plans,
   prescriptions,
   finances,
-  statements,
-  chat,
-  referrals,
-  deletion,
 ];

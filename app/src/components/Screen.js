@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@theme';
-import { ConnectionBanner } from './ConnectionBanner';
 import { IconButton, Row, Stack, Text } from './ui';
 
 /** The white bar at the top of every screen. */
@@ -16,7 +15,6 @@ export function HeaderBar({ children }) {
           {children}
         </Row>
       </View>
-      <ConnectionBanner />
     </View>
   );
 }

@@ -1,12 +1,9 @@
 // Which screens exist for whom. The first of each set is where the app lands.
 import { licenceScreens, signedOutScreens } from '@screens/account';
 import { callScreens } from '@screens/call';
-import { chatScreens } from '@screens/chat';
 import { documentScreens } from '@screens/documents';
 import { financeScreens, FinancesTab } from '@screens/finances';
-import { noteScreens } from '@screens/notes';
 import { patientScreens, PatientsTab } from '@screens/patients';
-import { planScreens } from '@screens/plans';
 import { prescriptionScreens } from '@screens/prescriptions';
 import { reviewScreens } from '@screens/review';
 import { scheduleScreens } from '@screens/schedule';
@@ -20,15 +17,13 @@ import { tabAsScreen } from './tab-as-screen';
 const practiceScreens = {
   ...sessionScreens,
   ...callScreens,
-  ...noteScreens,
   ...patientScreens,
   ...prescriptionScreens,
-  ...planScreens,
   ...financeScreens,
   ...teamScreens,
 };
 
-const homeScreens = { Home: HomeTabs, ...scheduleScreens, ...chatScreens };
+const homeScreens = { Home: HomeTabs, ...scheduleScreens };
 
 // A suspended provider has no Home, but still reaches their records and their money.
 const suspendedScreens = {

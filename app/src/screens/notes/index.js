@@ -1,2 +1,0 @@
-export const noteScreens = {};
-export const PatientNotes = () => null;

@@ -1,2 +1,0 @@
-export const planScreens = {};
-export const PatientPlans = () => null;

@@ -1,1 +1,0 @@
-export const deletion = { name: 'deletion' };

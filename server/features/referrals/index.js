@@ -1,1 +1,0 @@
-export const referrals = { name: 'referrals' };
