@@ -22,7 +22,13 @@ export default [
   {
     files: ['**/*.js', '**/*.mjs'],
     plugins: { import: imports },
-    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    languageOptions: {
+      globals: { ...globals.node, ...globals.browser },
+      parserOptions: {
+        requireConfigFile: false,
+        babelOptions: { babelrc: false, configFile: false, parserOpts: { plugins: ['jsx'] } },
+      },
+    },
     rules: {
       'ft-flow/define-flow-type': 'off',
       'ft-flow/use-flow-type': 'off',
