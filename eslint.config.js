@@ -22,6 +22,7 @@ export default [
   {
     files: ['**/*.js', '**/*.mjs'],
     plugins: { import: imports },
+    settings: { 'import/ignore': ['node_modules'] },
     languageOptions: {
       globals: { ...globals.node, ...globals.browser },
       parserOptions: {
