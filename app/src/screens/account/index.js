@@ -1,2 +1,4 @@
-export const signedOutScreens = { SignIn: () => null };
+import { SignIn } from './SignIn';
+
+export const signedOutScreens = { SignIn };
 export const licenceScreens = {};
