@@ -1,0 +1,90 @@
+// The provider's side of the journal.
+import { sql } from 'kysely';
+import { readPage } from '#platform/database/paging.js';
+import { monthIn, stateOfEntry, twelveMonthsTo } from '#rules/money/ledger.js';
+
+const NO_EARNINGS = { fees_minor: 0, commission_minor: 0, refunds_minor: 0, net_minor: 0 };
+
+/** One statement, so that all the figures are of the same moment. */
+export async function readBalances({ db, clock }, providerId) {
+  const { rows } = await sql`
+    with totals as (
+      select currency, sum(net_minor + payouts_minor) as total
+      from ledger_months where provider_id = ${providerId} group by currency
+    )
+    select
+      currency,
+      (total - held.pending)::bigint as available_minor,
+      held.pending::bigint as pending_minor,
+      held.next_release_at,
+      held.next_release_minor::bigint,
+      (
+        select coalesce(sum(amount_minor), 0)::bigint from payouts
+        where provider_id = ${providerId} and currency = totals.currency
+          and status in ('requested', 'processing')
+      ) as in_transit_minor
+    from totals, lateral (
+      select
+        coalesce(sum(amount), 0) as pending,
+        min(available_at) as next_release_at,
+        (array_agg(amount order by available_at))[1] as next_release_minor
+      from (
+        select available_at, sum(provider_minor) as amount from journal
+        where provider_id = ${providerId} and currency = totals.currency and kind is not null
+          and available_at > ${clock.now()} and available_at > created_at
+        group by available_at having sum(provider_minor) <> 0
+      ) as releases
+    ) as held
+    order by currency`.execute(db);
+  return rows;
+}
+
+export async function listLedgerEntries({ db, clock, provider }, { cursor, limit, ...filters }) {
+  const entries = db
+    .selectFrom('journal')
+    .leftJoin('sessions', 'sessions.id', 'journal.session_id')
+    .leftJoin('patients', 'patients.id', 'sessions.patient_id')
+    .leftJoin('payouts', 'payouts.id', 'journal.payout_id')
+    .selectAll('journal')
+    .select([
+      'patients.full_name as patient_name',
+      'sessions.starts_at as session_starts_at',
+      'payouts.status as payout_status',
+    ])
+    .where('journal.provider_id', '=', provider.id)
+    .where('journal.kind', 'is not', null);
+  const matching = Object.entries(filters)
+    .filter(([, value]) => value !== undefined)
+    .reduce((query, [column, value]) => query.where(`journal.${column}`, '=', value), entries);
+
+  const list = await readPage(matching, { cursor, limit }, { by: ['journal.position'], order: 'desc' });
+  const present = row => ({
+    ...row,
+    amount_minor: row.provider_minor,
+    state: stateOfEntry(row, clock.now()),
+  });
+  return { ...list, items: list.items.map(present) };
+}
+
+/** The last twelve months, oldest first and empty ones included, in one currency or in each that was earned. */
+export async function readEarnings({ db, clock, provider }, { currency: wanted }) {
+  const months = twelveMonthsTo(monthIn(clock.now(), provider.timezone));
+  const totals = await db
+    .selectFrom('ledger_months')
+    .selectAll()
+    .where('provider_id', '=', provider.id)
+    .where('month', '>=', months[0])
+    .orderBy('currency')
+    .execute();
+  const currencies = wanted ? [wanted] : [...new Set(totals.map(row => row.currency))];
+  return currencies.flatMap(currency =>
+    months.map(
+      month =>
+        totals.find(row => row.currency === currency && row.month === month) ?? {
+          month,
+          currency,
+          ...NO_EARNINGS,
+        },
+    ),
+  );
+}
