@@ -1,4 +1,7 @@
-export const financeScreens = {};
-export const FinancesTab = () => null;
-export const BankAccountQueue = () => null;
-export const BankAccountReview = () => null;
+import { BankAccount } from './BankAccount';
+import { RequestPayout } from './RequestPayout';
+
+export const financeScreens = { RequestPayout, BankAccount };
+export { BankAccountQueue } from './BankAccountQueue';
+export { BankAccountReview } from './BankAccountReview';
+export { FinancesTab } from './FinancesTab';

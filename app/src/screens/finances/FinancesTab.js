@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useBalances,
+  useBankAccount,
+  useEarnings,
+  useLedgerEntries,
+  usePayouts,
+} from '@api/services/finances';
+import { Card, Chips, ListPage, Loaded, Stack, Text } from '@components/ui';
+import { useFormats } from '@hooks/useFormats';
+import { useProvider } from '@store/account';
+import { colors } from '@theme';
+import { currencyOfCountry } from '#rules/money/currencies.js';
+import { BalanceSummary } from './BalanceSummary';
+import { BankAccountLink } from './BankAccountLink';
+import { EarningsChart } from './EarningsChart';
+import { LedgerLine } from './LedgerLine';
+import { PayoutLine } from './PayoutLine';
+
+const NOTHING_YET = { available_minor: 0, pending_minor: 0, in_transit_minor: 0 };
+const LIST_ICONS = { transactions: 'receipt-text-outline', payouts: 'bank-transfer-out' };
+
+export function FinancesTab() {
+  const { t } = useTranslation('finances');
+  const formats = useFormats();
+  const homeCurrency = currencyOfCountry(useProvider()?.licence_country) ?? 'USD';
+  const [chosenCurrency, setChosenCurrency] = useState(null);
+  const [list, setList] = useState('transactions');
+  const balances = useBalances();
+  const bankAccount = useBankAccount();
+  const entries = useLedgerEntries();
+  const payouts = usePayouts();
+
+  const held = balances.data ?? [];
+  const balance = held.find(({ currency }) => currency === (chosenCurrency ?? homeCurrency)) ??
+    held[0] ?? { ...NOTHING_YET, currency: homeCurrency };
+  const earnings = useEarnings(balance.currency);
+
+  const header = (
+    <Stack>
+      {held.length > 1 && (
+        <Chips
+          label={t('currency')}
+          options={held.map(({ currency }) => ({ value: currency, label: currency }))}
+          value={balance.currency}
+          onChange={setChosenCurrency}
+        />
+      )}
+      <Loaded query={balances} rows={1} height={220}>
+        {() => <BalanceSummary balance={balance} />}
+      </Loaded>
+      <Card title={t('earnings.title')}>
+        <Loaded query={earnings} rows={1} height={160}>
+          {months => <EarningsChart earnings={months} currency={balance.currency} />}
+        </Loaded>
+      </Card>
+      {bankAccount.data !== undefined && <BankAccountLink account={bankAccount.data} />}
+      <Chips
+        label={t('history')}
+        options={Object.keys(LIST_ICONS).map(value => ({ value, label: t(`${value}.title`) }))}
+        value={list}
+        onChange={setList}
+      />
+    </Stack>
+  );
+
+  function renderEntry(entry, index) {
+    const day = formats.date(entry.created_at);
+    const opensDay = index === 0 || day !== formats.date(entries.data[index - 1].created_at);
+    return (
+      <Stack gap="sm">
+        {opensDay && (
+          <Text variant="label" role="heading" color={colors.secondary}>
+            {day}
+          </Text>
+        )}
+        <LedgerLine entry={entry} />
+      </Stack>
+    );
+  }
+  const renderPayout = payout => <PayoutLine payout={payout} />;
+
+  return (
+    <ListPage
+      query={list === 'payouts' ? payouts : entries}
+      refreshes={[balances, earnings, bankAccount]}
+      header={header}
+      empty={{ icon: LIST_ICONS[list], title: t(`${list}.none`), hint: t(`${list}.noneHint`) }}
+      renderItem={list === 'payouts' ? renderPayout : renderEntry}
+    />
+  );
+}
