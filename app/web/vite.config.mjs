@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 import aliases from '../aliases.js';
 
@@ -13,10 +16,24 @@ const jsxInJs = {
       : null,
 };
 
+// pdf.js fetches these by name: decoders for scanned pages, and the fonts that a PDF may leave out.
+const pdfjsData = {
+  name: 'pdfjs-data',
+  generateBundle() {
+    const root = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
+    for (const folder of ['wasm', 'standard_fonts']) {
+      for (const name of readdirSync(path.join(root, folder))) {
+        const source = readFileSync(path.join(root, folder, name));
+        this.emitFile({ type: 'asset', fileName: `pdfjs/${folder}/${name}`, source });
+      }
+    }
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [jsxInJs],
+  plugins: [jsxInJs, pdfjsData],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: {
     extensions,
@@ -31,7 +48,10 @@ export default defineConfig(({ mode }) => ({
   build: {
     chunkSizeWarningLimit: 4000,
     reportCompressedSize: false,
-    rolldownOptions: { checks: { moduleLevelDirective: false } },
+    rolldownOptions: {
+      input: ['index.html', 'viewer.html'].map(page => path.join(import.meta.dirname, page)),
+      checks: { moduleLevelDirective: false },
+    },
   },
   server: { proxy: { '^/(?!app/)': { target: 'http://127.0.0.1:4000', ws: true } } },
 }));

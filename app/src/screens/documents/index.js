@@ -1,1 +1,3 @@
-export const documentScreens = {};
+import { StoredDocument } from './StoredDocument';
+
+export const documentScreens = { Document: StoredDocument };
