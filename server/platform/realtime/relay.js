@@ -50,6 +50,7 @@ export async function openRelay(connectionString, { deliver, onRejoin, log }) {
   }
 
   async function flush() {
+    if (outgoing.length === 0) return;
     const parts = toParts(outgoing);
     outgoing = [];
     // One statement is one transaction, so its parts arrive together and in order.
@@ -66,7 +67,7 @@ export async function openRelay(connectionString, { deliver, onRejoin, log }) {
     async close() {
       closed = true;
       clearTimeout(retry);
-      await sending;
+      await sending.then(flush);
       await client?.end();
     },
   };
