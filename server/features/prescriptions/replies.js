@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { date, instant, integer, string, uuid } from '#platform/http/replies.js';
+import { PRESCRIPTION_STATUSES } from '#rules/prescribing/vocabulary.js';
+
+const itemReply = z.object({
+  id: uuid,
+  prescription_id: uuid,
+  name: string,
+  dose: string,
+  form: string.nullable(),
+  frequency: string.nullable(),
+  duration_days: integer.nullable(),
+  quantity: integer.nullable(),
+  instructions: string,
+});
+
+const snapshotReply = z.object({
+  prescriber: z.object({
+    full_name: string,
+    specialty: string,
+    licence_number: string,
+    licence_country: string,
+  }),
+  patient: z.object({ full_name: string, birth_date: date, sex: string, allergies: string }),
+});
+
+export const prescriptionReply = z.object({
+  id: uuid,
+  provider_id: uuid,
+  provider_name: string,
+  patient_id: uuid,
+  patient_name: string,
+  diagnosis: string,
+  status: z.enum(PRESCRIPTION_STATUSES),
+  revision: integer,
+  items: z.array(itemReply),
+  created_at: instant,
+  updated_at: instant,
+  serial: string.nullable(),
+  signed_at: instant.nullable(),
+  snapshot: snapshotReply.nullable(),
+  pdf_path: string.nullable(),
+  void_reason: string.nullable(),
+  voided_at: instant.nullable(),
+  void_pdf_path: string.nullable(),
+});

@@ -1,0 +1,83 @@
+// The two moves that cannot be undone. Each commits with its PDF, audit row and event, or not at all.
+import { sql } from 'kysely';
+import { confirmPassword } from '#features/accounts/passwords.js';
+import { announceToCarers, requireOwnPatient } from '#features/patients/care.js';
+import { audit } from '#platform/audit.js';
+import { transact } from '#platform/database/transact.js';
+import { tellPatientApp } from '#platform/patient-events.js';
+import { prescribingRefusals } from '#rules/prescribing/refusals.js';
+import { completePrescription } from '#rules/prescribing/schemas.js';
+import { dateIn } from '#rules/time.js';
+import { validate } from '#rules/validation.js';
+import { storePrescriptionPdf } from './document.js';
+import { lockOwnPrescription, readPrescription } from './queries.js';
+
+const pick = (record, keys) => Object.fromEntries(keys.map(key => [key, record[key]]));
+
+function refuseIncomplete(draft) {
+  const { refusal } = validate(completePrescription, draft);
+  if (!refusal) return;
+  // A rule's own words, such as why a dose cannot be read, say more than the general ones.
+  if (refusal.status === 422) throw refusal;
+  throw Object.assign(prescribingRefusals.prescription_incomplete(), { fields: refusal.fields });
+}
+
+async function nextSerial({ db, provider }, now) {
+  const { rows } = await sql`select nextval('prescription_serials')::text as number`.execute(db);
+  return `RX-${dateIn(now, provider.timezone).slice(0, 4)}-${rows[0].number.padStart(6, '0')}`;
+}
+
+const takeSnapshot = async (tx, patientId) => ({
+  clinic: tx.settings.clinicName,
+  prescriber: pick(tx.provider, ['full_name', 'specialty', 'licence_number', 'licence_country', 'timezone']),
+  patient: pick(await requireOwnPatient(tx, patientId), ['full_name', 'birth_date', 'sex', 'allergies']),
+});
+
+async function commitMove(tx, prescriptionId, columns, pdf) {
+  await tx.db.updateTable('prescriptions').set(columns).where('id', '=', prescriptionId).execute();
+  const moved = await readPrescription(tx, prescriptionId);
+  const action = `prescription.${moved.status}`;
+  await audit(tx, action, prescriptionId, { serial: moved.serial, sha256: pdf.sha256 });
+  await tellPatientApp(tx, action, {
+    prescription_id: prescriptionId,
+    ...pick(moved, ['provider_id', 'patient_id', 'serial', 'pdf_path', 'void_pdf_path', 'void_reason']),
+  });
+  await announceToCarers(tx, moved.patient_id, 'prescriptions');
+  return moved;
+}
+
+/** Signs the revision that was on screen. A repeat gives the same record. Call it outside a transaction. */
+export async function signPrescription(context, prescriptionId, { password, revision }) {
+  await confirmPassword(context, password);
+  return transact(context, async tx => {
+    const prescription = await lockOwnPrescription(tx, prescriptionId);
+    if (prescription.status === 'voided') throw prescribingRefusals.prescription_voided();
+    if (prescription.revision !== revision) throw prescribingRefusals.stale_revision();
+    if (prescription.status === 'signed') return prescription;
+    refuseIncomplete(prescription);
+
+    const now = tx.clock.now();
+    const signing = {
+      status: 'signed',
+      signed_at: now,
+      serial: await nextSerial(tx, now),
+      snapshot: await takeSnapshot(tx, prescription.patient_id),
+    };
+    const pdf = await storePrescriptionPdf(tx, { ...prescription, ...signing });
+    const stored = { ...signing, snapshot: JSON.stringify(signing.snapshot), pdf_file_id: pdf.id };
+    return commitMove(tx, prescriptionId, stored, pdf);
+  });
+}
+
+/** Adds a copy marked void, and keeps the signed file. A repeat with the same reason changes nothing. */
+export const voidPrescription = (context, prescriptionId, { reason }) =>
+  transact(context, async tx => {
+    const prescription = await lockOwnPrescription(tx, prescriptionId);
+    if (prescription.void_reason === reason) return prescription;
+    if (prescription.status === 'voided') throw prescribingRefusals.prescription_voided();
+    if (prescription.status === 'draft') throw prescribingRefusals.prescription_not_signed();
+
+    const voiding = { status: 'voided', void_reason: reason, voided_at: tx.clock.now() };
+    const pdf = await storePrescriptionPdf(tx, { ...prescription, ...voiding });
+    return commitMove(tx, prescriptionId, { ...voiding, void_pdf_file_id: pdf.id }, pdf);
+  });
