@@ -10,6 +10,8 @@ export const scheduleRefusals = defineRefusals({
     en: 'These hours overlap others on the same day.',
     ar: 'تتداخل هذه الفترة مع فترة أخرى في اليوم نفسه.',
   },
+  price_missing: { status: 400, en: 'Enter a price above zero.', ar: 'أدخل سعرًا أكبر من صفر.' },
+  price_too_high: { status: 400, en: 'This price is too high.', ar: 'هذا السعر مرتفع جدًا.' },
   block_has_sessions: {
     en: 'Sessions are booked in this time. Cancel them first, or block another time.',
     ar: 'توجد جلسات محجوزة في هذا الوقت. ألغِها أولًا أو احجب وقتًا آخر.',

@@ -1,2 +1,3 @@
+export { ScheduleTab } from './ScheduleTab';
+
 export const scheduleScreens = {};
-export const ScheduleTab = () => null;

@@ -1,1 +1,3 @@
-export const settingsScreens = {};
+import { AccountSettings } from './AccountSettings';
+
+export const settingsScreens = { Settings: AccountSettings };

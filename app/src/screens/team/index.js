@@ -1,1 +1,3 @@
-export const teamScreens = {};
+import { TeamDirectory } from './TeamDirectory';
+
+export const teamScreens = { Team: TeamDirectory };

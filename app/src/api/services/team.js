@@ -1,0 +1,3 @@
+import { useWholeList } from '../queries';
+
+export const useTeam = () => useWholeList('/providers');
