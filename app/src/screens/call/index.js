@@ -1,1 +1,3 @@
-export const callScreens = {};
+import { CallScreen } from './CallScreen';
+
+export const callScreens = { Call: CallScreen };

@@ -1,2 +1,4 @@
-export const PatientsTab = () => null;
-export const patientScreens = {};
+import { PatientRecord } from './PatientRecord';
+
+export { PatientsTab } from './PatientsTab';
+export const patientScreens = { Patient: PatientRecord };

@@ -1,1 +1,3 @@
-export const sessionScreens = {};
+import { SessionScreen } from './SessionScreen';
+
+export const sessionScreens = { Session: SessionScreen };

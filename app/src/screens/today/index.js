@@ -1,1 +1,1 @@
-export const TodayTab = () => null;
+export { TodayTab } from './TodayTab';
