@@ -62,7 +62,7 @@ for (const language of LANGUAGES) {
     }
 
     await app.tab('Schedule');
-    const onGrid = app.page.getByRole('button', { name: /^Omar Farouk, / });
+    const onGrid = app.page.getByRole('button', { name: /^Omar Farouk, / }).first();
     await onGrid.waitFor();
     await app.tap(t('schedule:addBlock'));
     await app.fill(t('schedule:reason'), 'Conference');
