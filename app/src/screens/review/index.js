@@ -1,1 +1,4 @@
-export const reviewScreens = {};
+import { LicenceQueue } from './LicenceQueue';
+import { LicenceReview } from './LicenceReview';
+
+export const reviewScreens = { LicenceQueue, LicenceReview };
