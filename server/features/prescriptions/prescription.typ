@@ -7,7 +7,7 @@
 #set block(spacing: 0pt)
 
 #let arabic(body) = text(lang: "ar", dir: rtl, body)
-#let inline-arabic(body) = box(arabic(body))
+#let inline-arabic(body) = box(baseline: 0.3em, arabic(body))
 #let both(en, ar) = grid(columns: (1fr, 1fr), column-gutter: 8pt, en, align(right, arabic(ar)))
 #let stacked(en, ar) = [#en \ #inline-arabic(ar)]
 #let caption(en, ar) = text(size: 8pt, fill: muted)[#en · #inline-arabic(ar)]
@@ -16,12 +16,12 @@
 #let typed(value) = {
   show regex("\S{24,}"): word => word.text.clusters().join(sym.zws)
   set text(dir: if value.direction == "rtl" { rtl } else { ltr })
-  block(value.text)
+  block(align(start, value.text))
 }
 
 #let band(en, ar) = block(width: 100%, fill: teal, inset: (x: 8pt, y: 4pt), above: 12pt, sticky: true,
   text(fill: white, weight: "bold", both(en, ar)))
-#let field(en, ar, value) = [#block(sticky: true, below: 2pt, caption(en, ar)) #value]
+#let field(en, ar, value) = [#block(sticky: true, below: 2pt, caption(en, ar)) #align(left, value)]
 #let fields(columns, ..cells) = grid(columns: columns, inset: (x: 8pt, y: 5pt), stroke: 0.5pt + rule, ..cells)
 #let wide(cell) = grid.cell(colspan: 3, cell)
 
@@ -96,7 +96,7 @@
   ..rx.items.map(item => grid.cell(breakable: false, medicine-row(
     item.number,
     strong(typed(item.name)),
-    strong(item.dose),
+    strong(item.dose.replace("-", "-" + sym.zws)),
     stacked(item.form.en, item.form.ar),
     stacked(item.frequency.en, item.frequency.ar),
     item.days,
