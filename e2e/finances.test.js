@@ -123,8 +123,13 @@ test('a provider saves a bank account and a reviewer verifies it', async () => {
   await app.tap(app.t('finances:bank.send'));
   await app.see(app.t('finances:bank.status.pending'));
 
-  const [account] = (await provider.get('/bank-accounts')).items;
-  await (await clinic.reviewer()).post(`/review/bank-accounts/${account.id}/approve`);
+  const desk = await openApp(clinic, { as: await clinic.reviewer() });
+  await desk.tapText('Huda Nasser');
+  await desk.see('SA03 8000 0000 6080 1016 7519');
+  await desk.picture('bank-account-review');
+  await desk.tap(desk.t('finances:review.approve'));
+  await desk.see(desk.t('finances:review.none'));
+
   await app.see(app.t('finances:bank.status.verified'));
-  await app.close();
+  await Promise.all([app.close(), desk.close()]);
 });
