@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, SECOND } from '#rules/time.js';
-import { clinicForTests, PASSWORD, SAMPLE_PDF } from '#test/clinic.js';
+import { clinicForTests } from '#test/clinic.js';
 import { LANGUAGES, openApp } from './support/browser.js';
+import { attachAndSubmit, signUp } from './support/signing-up.js';
 
 const clinic = clinicForTests();
-
-const SAUDI_ARABIA = { en: 'Saudi Arabia', ar: 'السعودية' };
 
 const dateInDays = days => new Date(clinic.now().getTime() + days * DAY).toISOString().slice(0, 10);
 
@@ -21,12 +20,6 @@ async function open(context, options) {
   return app;
 }
 
-async function attachAndSubmit(app) {
-  await app.attach(SAMPLE_PDF);
-  await app.see('licence.pdf');
-  await app.tap(app.t('account:licence.submit'));
-}
-
 for (const language of LANGUAGES) {
   test(`Acceptance check 1: a new account is pending review and has no Home (${language})`, async context => {
     const app = await open(context, { language });
@@ -35,19 +28,7 @@ for (const language of LANGUAGES) {
     await app.see(t('account:welcome.title'));
     await app.picture('sign-in');
 
-    await app.tap(t('account:signUp.title'));
-    await app.fill(t('account:email'), email);
-    await app.fill(t('account:password'), PASSWORD);
-    await app.fill(t('account:licence.fullName'), 'Huda Nasser');
-    await app.tap(t('specialty.psychiatrist'), 'radio');
-    await app.picture('sign-up');
-    await app.fill(t('account:licence.number'), 'SA-1001');
-    await app.tap(t('account:licence.country'));
-    await app.fill(t('search'), 'saudi');
-    await app.tap(SAUDI_ARABIA[language], 'radio');
-    await app.fill(t('account:licence.expiry'), dateInDays(400));
-    await attachAndSubmit(app);
-
+    await signUp(app, { email, language, expiry: dateInDays(400) });
     await app.see(t('account:status.pending_review.title'));
     await app.picture('licence-pending');
     assert.equal(await app.page.getByRole('tab').count(), 0);

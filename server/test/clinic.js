@@ -145,6 +145,7 @@ function stepsFor({ url, context }) {
     signUpFields,
     pendingProvider,
     reviewer,
+    createReviewer,
     provider,
     patient,
     book,
