@@ -8,8 +8,8 @@ export function SubmitButton({ title, ...button }) {
   const { t, i18n } = useTranslation();
   const { status: failure, submitCount, isValid, isSubmitting, submitForm } = useFormikContext();
   const invalid = submitCount > 0 && !isValid && generalRefusals.invalid_input().textIn(i18n.language);
-  // A refusal about a field is shown beside that field.
-  const message = failure && !failure.fields ? failure.message : invalid;
+  // The server's reason is repeated here, since its field may have scrolled out of sight.
+  const message = failure?.fields ? failure.message : invalid || failure?.message;
 
   return (
     <Stack gap="sm">
