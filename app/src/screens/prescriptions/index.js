@@ -1,3 +1,7 @@
-export const prescriptionScreens = {};
-export const PatientPrescriptions = () => null;
-export const CurrentMedicines = () => null;
+import { Prescription } from './Prescription';
+import { PrescriptionEditor } from './PrescriptionEditor';
+
+export { CurrentMedicines } from './CurrentMedicines';
+export { PatientPrescriptions } from './PatientPrescriptions';
+
+export const prescriptionScreens = { Prescription, PrescriptionEditor };
