@@ -18,6 +18,10 @@ export const prescribingRefusals = defineRefusals({
     en: 'Complete or correct the prescription before signing it.',
     ar: 'أكمل الوصفة أو صحّحها قبل توقيعها.',
   },
+  warnings_unanswered: {
+    en: 'A serious warning has no reason yet. Review the warnings and give a reason for each.',
+    ar: 'يوجد تحذير خطير دون سبب. راجع التحذيرات واكتب سببًا لكل منها.',
+  },
   stale_revision: wrongState(
     'This draft has changed since you opened it. Review the latest version.',
     'تغيّرت هذه المسودة منذ فتحتها. راجع أحدث نسخة.',

@@ -7,7 +7,7 @@ import { normaliseDose, readDose } from './dose.js';
 import { FORMS, FREQUENCIES, PRESCRIPTION_STATUSES } from './vocabulary.js';
 
 export const MAX_ITEMS = 20;
-export const MAX_LENGTHS = { diagnosis: 1000, name: 120, dose: 40, instructions: 500 };
+export const MAX_LENGTHS = { diagnosis: 1000, name: 120, dose: 40, instructions: 500, reason: 500 };
 
 /** A pasted direction override could show 15 as 51. */
 const inReadingOrder = schema =>
@@ -61,7 +61,11 @@ export const completePrescription = z.object({
   items: z.array(completeItem).min(1).max(MAX_ITEMS),
 });
 
-export const signRequest = z.object({ password, revision });
+const overrides = z.array(z.object({ warning_id: text(200), reason: requiredText('reason') })).max(1000);
+
+export const warningAnswers = z.object({ overrides });
+
+export const signRequest = z.object({ password, revision, overrides: overrides.default([]) });
 
 export const prescriptionSearch = pageQuery.extend({
   patient_id: id.optional(),

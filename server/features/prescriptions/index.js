@@ -1,10 +1,12 @@
+import { languageOf } from '#platform/http/errors.js';
 import { done, DONE, listOf } from '#platform/http/replies.js';
 import { get, post } from '#platform/http/route.js';
 import { pageQuery, withReason } from '#rules/fields.js';
 import { draftChange, draftRequest, prescriptionSearch, signRequest } from '#rules/prescribing/schemas.js';
+import { checkDraft } from './checks.js';
 import { changeDraft, createDraft, discardDraft } from './drafts.js';
 import { listPrescriptions, mayReadPdf, openPrescription } from './queries.js';
-import { prescriptionReply } from './replies.js';
+import { checksReply, prescriptionReply } from './replies.js';
 import { signPrescription, voidPrescription } from './signing.js';
 
 export { createDraft, signPrescription, voidPrescription };
@@ -30,6 +32,11 @@ export const prescriptions = {
     ),
     get('/prescriptions/:id', { ...forCarers, summary: 'One prescription' }, (context, { params }) =>
       openPrescription(context, params.id),
+    ),
+    get(
+      '/prescriptions/:id/checks',
+      { ...forCarers, summary: "A draft's warnings, and what could not be checked", reply: checksReply },
+      (context, request) => checkDraft(context, request.params.id, languageOf(request)),
     ),
     post(
       '/prescriptions',

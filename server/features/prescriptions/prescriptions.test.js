@@ -40,9 +40,11 @@ async function drafted({ patient: details, ...content } = {}) {
 
 async function signed(content) {
   const made = await drafted(content);
+  const { warnings } = await made.doctor.get(`${made.path}/checks`);
+  const overrides = warnings.map(({ id }) => ({ warning_id: id, reason: 'Discussed with the patient' }));
   return {
     ...made,
-    record: await made.doctor.post(`${made.path}/sign`, { password: PASSWORD, revision: 1 }),
+    record: await made.doctor.post(`${made.path}/sign`, { password: PASSWORD, revision: 1, overrides }),
   };
 }
 

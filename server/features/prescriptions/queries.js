@@ -34,8 +34,10 @@ const selectInFull = context =>
     .select(['patients.full_name as patient_name', 'providers.full_name as provider_name'])
     .select(itemsInOrder.as('items'));
 
-const present = row => ({
+const present = (context, row) => ({
   ...row,
+  // The reasons are written for clinicians, so the patient app does not get them.
+  overrides: (context.provider && row.snapshot?.overrides) || [],
   patient_name: row.snapshot?.patient.full_name ?? row.patient_name,
   provider_name: row.snapshot?.prescriber.full_name ?? row.provider_name,
   pdf_path: pathOfFile(row.pdf_file_id),
@@ -43,7 +45,16 @@ const present = row => ({
 });
 
 export const readPrescription = async (context, prescriptionId) =>
-  present(await oneOrNotFound(selectInFull(context).where('prescriptions.id', '=', prescriptionId)));
+  present(context, await oneOrNotFound(selectInFull(context).where('prescriptions.id', '=', prescriptionId)));
+
+/** All that was ever signed for a patient, by anyone. A voided drug may still be washing out. */
+export const readHistory = (context, patientId) =>
+  selectVisible(context)
+    .select(['provider_id', 'signed_at', 'voided_at', itemsInOrder.as('items')])
+    .where('patient_id', '=', patientId)
+    .where('status', '<>', 'draft')
+    .orderBy('signed_at', 'desc')
+    .execute();
 
 export async function openPrescription(context, prescriptionId) {
   const prescription = await readPrescription(context, prescriptionId);
@@ -70,7 +81,7 @@ export async function listPrescriptions(context, { patient_id: patientId, status
     by: ['prescriptions.created_at', 'prescriptions.id'],
     order: 'desc',
   });
-  return { ...list, items: list.items.map(present) };
+  return { ...list, items: list.items.map(row => present(context, row)) };
 }
 
 export async function mayReadPdf(context, file) {

@@ -24,6 +24,21 @@ const snapshotReply = z.object({
   patient: z.object({ full_name: string, birth_date: date, sex: string, allergies: string }),
 });
 
+const warningKind = z.enum(['allergy', 'interaction', 'duplicate', 'dose', 'age']);
+
+export const checksReply = z.object({
+  warnings: z.array(z.object({ id: string, kind: warningKind, serious: z.boolean(), message: string })),
+  unchecked: z.array(string),
+  unchecked_doses: z.array(string),
+});
+
+const overrideReply = z.object({
+  warning_id: string,
+  kind: warningKind,
+  text: z.object({ en: string, ar: string }),
+  reason: string,
+});
+
 export const prescriptionReply = z.object({
   id: uuid,
   provider_id: uuid,
@@ -39,6 +54,7 @@ export const prescriptionReply = z.object({
   serial: string.nullable(),
   signed_at: instant.nullable(),
   snapshot: snapshotReply.nullable(),
+  overrides: z.array(overrideReply),
   pdf_path: string.nullable(),
   void_reason: string.nullable(),
   voided_at: instant.nullable(),

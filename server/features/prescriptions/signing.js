@@ -9,6 +9,7 @@ import { prescribingRefusals } from '#rules/prescribing/refusals.js';
 import { completePrescription } from '#rules/prescribing/schemas.js';
 import { dateIn } from '#rules/time.js';
 import { validate } from '#rules/validation.js';
+import { requireReasons } from './checks.js';
 import { storePrescriptionPdf } from './document.js';
 import { lockOwnPrescription, readPrescription } from './queries.js';
 
@@ -47,7 +48,7 @@ async function commitMove(tx, prescriptionId, columns, pdf) {
 }
 
 /** Signs the revision that was on screen. A repeat gives the same record. Call it outside a transaction. */
-export async function signPrescription(context, prescriptionId, { password, revision }) {
+export async function signPrescription(context, prescriptionId, { password, revision, overrides = [] }) {
   await confirmPassword(context, password);
   return transact(context, async tx => {
     const prescription = await lockOwnPrescription(tx, prescriptionId);
@@ -55,13 +56,14 @@ export async function signPrescription(context, prescriptionId, { password, revi
     if (prescription.revision !== revision) throw prescribingRefusals.stale_revision();
     if (prescription.status === 'signed') return prescription;
     refuseIncomplete(prescription);
+    const answered = await requireReasons(tx, prescription, overrides);
 
     const now = tx.clock.now();
     const signing = {
       status: 'signed',
       signed_at: now,
       serial: await nextSerial(tx, now),
-      snapshot: await takeSnapshot(tx, prescription.patient_id),
+      snapshot: { ...(await takeSnapshot(tx, prescription.patient_id)), overrides: answered },
     };
     const pdf = await storePrescriptionPdf(tx, { ...prescription, ...signing });
     const stored = { ...signing, snapshot: JSON.stringify(signing.snapshot), pdf_file_id: pdf.id };
