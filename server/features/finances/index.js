@@ -1,3 +1,5 @@
+import { bankRoutes } from './bank/routes.js';
+import { settings } from './bank/settings.js';
 import { mayReadBankLetter } from './bank-accounts.js';
 import { earnIfDue, refundIfProviderCancelled } from './payments.js';
 import { routes } from './routes.js';
@@ -8,7 +10,8 @@ export { requestPayout, settlePayout } from './payouts.js';
 
 export const finances = {
   name: 'finances',
-  routes,
+  settings,
+  routes: [...routes, ...bankRoutes],
   reactions: { 'session.completed': earnIfDue, 'session.cancelled': refundIfProviderCancelled },
   fileReaders: { bank_letter: mayReadBankLetter },
 };

@@ -71,6 +71,21 @@ const updatePayout = async (tx, payout, columns) =>
       .executeTakeFirst(),
   );
 
+/** The payouts whose columns equal `match`. Providers are locked in one order, so that two callers cannot deadlock. */
+export async function lockAndRead(tx, match) {
+  const read = () =>
+    selectPayouts(tx)
+      .where(({ and }) => and(match))
+      .orderBy('position')
+      .execute();
+  const providerIds = new Set((await read()).map(payout => payout.provider_id));
+  for (const providerId of [...providerIds].sort()) await lockProvider(tx, providerId);
+  return (await read()).filter(payout => providerIds.has(payout.provider_id));
+}
+
+export const markSent = (tx, payout, batchId) =>
+  updatePayout(tx, payout, { status: 'processing', batch_id: batchId });
+
 async function markPaid(tx, payout) {
   await postForPayout(tx, payout, 'payout_paid');
   return updatePayout(tx, payout, { status: 'paid', paid_at: tx.clock.now() });

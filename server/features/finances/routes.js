@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import { sessionReply } from '#features/sessions/replies.js';
 import { listOf, wholeList } from '#platform/http/replies.js';
 import { get, post } from '#platform/http/route.js';
-import { pageQuery, withReason } from '#rules/fields.js';
+import { choice, pageQuery, withReason } from '#rules/fields.js';
 import { earningsSearch, ledgerSearch, paymentRequest, refundRequest } from '#rules/money/ledger.js';
 import { bankAccountRequest, payoutRequest, settlementRequest } from '#rules/money/payouts.js';
 import {
@@ -11,6 +12,7 @@ import {
   listOwnBankAccounts,
   rejectBankAccount,
 } from './bank-accounts.js';
+import { exportBooks } from './books-export.js';
 import { checkBooks } from './books.js';
 import { listLedgerEntries, readBalances, readEarnings } from './ledger.js';
 import { recordPayment, recordRefund } from './payments.js';
@@ -25,6 +27,8 @@ import {
   payoutReply,
   waitingPayoutReply,
 } from './replies.js';
+import { statementAsCsv } from './statement-csv.js';
+import { readStatement } from './statement.js';
 
 const own = { access: 'practice' };
 const fromPatientApp = { access: 'patient_service', reply: sessionReply };
@@ -67,6 +71,26 @@ export const routes = [
       reply: listOf(earningsReply),
     },
     async (context, { query }) => wholeList(await readEarnings(context, query)),
+  ),
+  get(
+    '/statements/:month',
+    {
+      ...own,
+      summary: 'A month’s statement, in your language',
+      params: z.object({ month: ledgerSearch.shape.month.unwrap() }),
+      query: earningsSearch.extend({ format: choice(['csv']).default('csv') }),
+      produces: ['text/csv'],
+    },
+    async (context, { params, query }, reply) => {
+      const statement = await readStatement(context, params.month, query.currency);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header(
+          'content-disposition',
+          `attachment; filename="statement-${statement.month}-${statement.currency}.csv"`,
+        )
+        .send(statementAsCsv(statement, context.provider));
+    },
   ),
 
   get(
@@ -129,5 +153,10 @@ export const routes = [
     '/operator/books',
     { access: 'operator', summary: 'Check every total against the journal', reply: booksReply },
     checkBooks,
+  ),
+  get(
+    '/operator/books/journal',
+    { access: 'operator', summary: 'The whole journal, for hledger', produces: ['text/plain'] },
+    exportBooks,
   ),
 ];
