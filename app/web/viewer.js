@@ -6,7 +6,9 @@ import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 GlobalWorkerOptions.workerSrc = workerUrl;
 
 // Sharp enough to zoom into, and small enough for a phone's memory.
-const LONG_SIDE_PIXELS = 2000;
+const MAX_SIDE_PIXELS = 2000;
+// Shrunk by more than this, thin strokes such as a decimal point drop out.
+const OVERSAMPLING = 2;
 
 const pages = document.querySelector('main');
 const folder = name => new URL(`pdfjs/${name}/`, window.location.href).href;
@@ -15,7 +17,9 @@ const tell = word => (phone ? phone.postMessage(word) : window.parent.postMessag
 
 async function drawPage(page, label) {
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: LONG_SIDE_PIXELS / Math.max(width, height) });
+  const wanted = (pages.clientWidth || window.screen.width) * window.devicePixelRatio * OVERSAMPLING;
+  const scale = Math.min(wanted / width, MAX_SIDE_PIXELS / Math.max(width, height));
+  const viewport = page.getViewport({ scale });
   const canvas = document.createElement('canvas');
   Object.assign(canvas, { width: viewport.width, height: viewport.height, role: 'img', ariaLabel: label });
   await page.render({ canvas, viewport }).promise;
