@@ -2,7 +2,9 @@ import { accounts } from './accounts/index.js';
 import { calls } from './calls/index.js';
 import { files } from './files/index.js';
 import { finances } from './finances/index.js';
+import { notes } from './notes/index.js';
 import { patients } from './patients/index.js';
+import { plans } from './plans/index.js';
 import { prescriptions } from './prescriptions/index.js';
 import { schedule } from './schedule/index.js';
 import { service } from './service/index.js';
@@ -20,6 +22,8 @@ export const features = [
   schedule,
   sessions,
   calls,
+  notes,
+  plans,
   prescriptions,
   finances,
 ];

@@ -3,7 +3,9 @@ import { licenceScreens, signedOutScreens } from '@screens/account';
 import { callScreens } from '@screens/call';
 import { documentScreens } from '@screens/documents';
 import { financeScreens, FinancesTab } from '@screens/finances';
+import { noteScreens } from '@screens/notes';
 import { patientScreens, PatientsTab } from '@screens/patients';
+import { planScreens } from '@screens/plans';
 import { prescriptionScreens } from '@screens/prescriptions';
 import { reviewScreens } from '@screens/review';
 import { scheduleScreens } from '@screens/schedule';
@@ -18,6 +20,8 @@ const practiceScreens = {
   ...sessionScreens,
   ...callScreens,
   ...patientScreens,
+  ...noteScreens,
+  ...planScreens,
   ...prescriptionScreens,
   ...financeScreens,
   ...teamScreens,

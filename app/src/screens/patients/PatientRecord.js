@@ -4,6 +4,8 @@ import { useSessionHistory } from '@api/services/sessions';
 import { Screen } from '@components/Screen';
 import { Avatar, Card, Fact, Hint, Loaded, Notice, Page, Row, Stack, Text } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
+import { PatientNotes } from '@screens/notes';
+import { PatientPlans } from '@screens/plans';
 import { CurrentMedicines, PatientPrescriptions } from '@screens/prescriptions';
 import { leftToRight } from '#rules/text.js';
 import { PatientSessions } from './PatientSessions';
@@ -42,6 +44,8 @@ export function PatientRecord({ route }) {
               />
               <CurrentMedicines patient={patient} />
               <PatientPrescriptions patient={patient} />
+              <PatientPlans patient={patient} />
+              <PatientNotes patient={patient} />
               <PatientSessions query={history} />
               <Card title={t('details')}>
                 <Fact label={t('birthDate')} value={formats.on(patient.birth_date)} />

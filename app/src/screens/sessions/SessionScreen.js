@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '@api/services/sessions';
 import { Screen } from '@components/Screen';
 import { JoinButton, SessionStatus } from '@components/SessionCard';
-import { Avatar, Badge, Card, Fact, ListRow, Loaded, Notice, Page } from '@components/ui';
+import { Avatar, Badge, Button, Card, Fact, ListRow, Loaded, Notice, Page } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { isUnfinished } from '#rules/sessions/moves.js';
 import { ClosingActions } from './ClosingActions';
@@ -70,6 +70,18 @@ export function SessionScreen({ navigation, route }) {
                 />
               )}
               <JoinButton session={session} />
+              <Button
+                variant={session.status === 'completed' ? 'filled' : 'outlined'}
+                icon="note-edit-outline"
+                title={t('notes:open')}
+                onPress={() =>
+                  navigation.push('Notes', {
+                    sessionId,
+                    patientId: session.patient_id,
+                    patientName: session.patient_name,
+                  })
+                }
+              />
               <ClosingActions session={session} />
             </>
           )}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { dropDraft, keepDraft, readDraft } from '@store/drafts';
+
+const nameOf = sessionId => `note.${sessionId}`;
+
+export const readNoteDraft = sessionId => readDraft(nameOf(sessionId));
+
+export const dropNoteDraft = sessionId => dropDraft(nameOf(sessionId));
+
+/** Keeps a form's values on the device as they are typed. */
+export function useNoteDraft(sessionId, { values, initialValues }) {
+  useEffect(() => {
+    if (values !== initialValues) keepDraft(nameOf(sessionId), values);
+  }, [sessionId, values, initialValues]);
+}

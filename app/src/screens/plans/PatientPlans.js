@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlans } from '@api/services/plans';
+import { Badge, Button, Card, Hint, ListRow, Loaded, Sheet } from '@components/ui';
+import { useFormats } from '@hooks/useFormats';
+import { PlanContents } from './PlanContents';
+import { useOwnActivePlan } from './useOwnActivePlan';
+
+export function PatientPlans({ patient }) {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const query = usePlans(patient.id);
+  const ownPlan = useOwnActivePlan(patient.id);
+  const [opened, setOpened] = useState(null);
+
+  return (
+    <Card title={t('title')}>
+      <Loaded query={query} rows={1} height={44}>
+        {plans => (
+          <>
+            {plans.length === 0 && <Hint>{t('empty')}</Hint>}
+            {plans.map(plan => (
+              <ListRow
+                key={plan.id}
+                title={t('version', { version: plan.version })}
+                subtitle={`${plan.provider_name}\n${formats.date(plan.created_at)}`}
+                trailing={
+                  <Badge
+                    tone={plan.is_active ? 'success' : 'neutral'}
+                    text={t(plan.is_active ? 'active' : 'inactive')}
+                  />
+                }
+                onPress={() => setOpened(plan)}
+              />
+            ))}
+            <Button
+              variant="outlined"
+              icon={ownPlan ? 'pencil-outline' : 'plus'}
+              title={t(ownPlan ? 'edit' : 'new')}
+              onPress={() => navigation.navigate('PlanEditor', { patientId: patient.id })}
+            />
+          </>
+        )}
+      </Loaded>
+      {opened && (
+        <Sheet title={t('version', { version: opened.version })} onClose={() => setOpened(null)}>
+          <PlanContents plan={opened} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+import { PlanEditor } from './PlanEditor';
+
+export { PatientPlans } from './PatientPlans';
+
+export const planScreens = { PlanEditor };

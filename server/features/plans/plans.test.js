@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertRefused } from '#test/client.js';
+import { clinicForTests } from '#test/clinic.js';
+
+const clinic = clinicForTests();
+
+test('of two edits from one version one wins, and others see only the active version', async () => {
+  const [author, colleague, patient] = [
+    await clinic.provider(),
+    await clinic.provider(),
+    await clinic.patient(),
+  ];
+  await clinic.book(author, { patient });
+  const plan = {
+    patient_id: patient.id,
+    diagnosis: 'Insomnia',
+    interventions: 'CBT-I',
+    review_date: '2030-03-01',
+    goals: [{ text: 'Sleep 7 hours', target_date: '2030-02-01', status: 'open' }],
+  };
+  await assertRefused(colleague.send('POST', '/treatment-plans', plan), 404, 'not_found');
+  await author.post('/treatment-plans', plan);
+  await assertRefused(author.send('POST', '/treatment-plans', plan), 409, 'plan_changed');
+  const edit = () => author.send('POST', '/treatment-plans', { ...plan, base_version: 1 });
+  assert.deepEqual((await Promise.all([edit(), edit()])).map(reply => reply.status).sort(), [200, 409]);
+
+  await clinic.book(colleague, { patient, inMinutes: 60 });
+  const seen = async (caller, path = `/treatment-plans?patient_id=${patient.id}`) =>
+    (await caller.get(path)).items.map(item => [item.version, item.is_active, item.goals.length]);
+  assert.deepEqual(await seen(author), [
+    [2, true, 1],
+    [1, false, 1],
+  ]);
+  assert.deepEqual(await seen(colleague), [[2, true, 1]]);
+  assert.deepEqual(await seen(clinic.patientApp, `/patient-service/patients/${patient.id}/treatment-plans`), [
+    [2, true, 1],
+  ]);
+  const events = (await clinic.events()).filter(event => event.type === 'plan.saved');
+  assert.deepEqual(
+    events.map(event => event.data.version),
+    [1, 2],
+  );
+});
