@@ -8,8 +8,8 @@ export const readNoteDraft = sessionId => readDraft(nameOf(sessionId));
 export const dropNoteDraft = sessionId => dropDraft(nameOf(sessionId));
 
 /** Keeps a form's values on the device as they are typed. */
-export function useNoteDraft(sessionId, { values, initialValues }) {
+export function useNoteDraft(sessionId, { values, dirty }) {
   useEffect(() => {
-    if (values !== initialValues) keepDraft(nameOf(sessionId), values);
-  }, [sessionId, values, initialValues]);
+    if (dirty || readNoteDraft(sessionId)) keepDraft(nameOf(sessionId), values);
+  }, [sessionId, values, dirty]);
 }
