@@ -30,7 +30,7 @@ export function exposuresOf(prescription, start) {
       const previous = exposures.at(-1);
       const isStep = isNextStep(previous, drug, item);
       const from = isStep ? previous.until : toMs(start);
-      const until = Math.min(from + (item.duration_days ?? 1) * DAY, stoppedAt);
+      const until = Math.min(from + (Number(item.duration_days) || 1) * DAY, stoppedAt);
       const dailyMg = drugs.length === 1 ? dailyMgOf(item) : null;
       exposures.push({ drug, item, from, until, dailyMg, providerId: prescription.provider_id });
     }

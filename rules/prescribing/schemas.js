@@ -61,11 +61,13 @@ export const completePrescription = z.object({
   items: z.array(completeItem).min(1).max(MAX_ITEMS),
 });
 
-const overrides = z.array(z.object({ warning_id: text(200), reason: requiredText('reason') })).max(1000);
+export const warningAnswer = z.object({ warning_id: text(200), reason: requiredText('reason') });
 
-export const warningAnswers = z.object({ overrides });
-
-export const signRequest = z.object({ password, revision, overrides: overrides.default([]) });
+export const signRequest = z.object({
+  password,
+  revision,
+  overrides: z.array(warningAnswer).max(1000).default([]),
+});
 
 export const prescriptionSearch = pageQuery.extend({
   patient_id: id.optional(),

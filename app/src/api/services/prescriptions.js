@@ -15,6 +15,18 @@ export const usePrescriptions = patientId => usePages('/prescriptions', { patien
 export const useSignedPrescriptions = patientId =>
   useWholeList('/prescriptions', { patient_id: patientId, status: 'signed' });
 
+export const usePrescribingHistory = patientId => useWholeList('/prescriptions', { patient_id: patientId });
+
+/** Never kept between visits, since the patient's allergies and medicines may have changed. */
+export function useDraftChecks({ id, revision }, language) {
+  const path = `${pathOf(id)}/checks`;
+  return useRemote(path, undefined, {
+    queryKey: keyOf(path, { revision, language }),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
 export const usePrescription = id => useRemote(pathOf(id), undefined, { enabled: Boolean(id) });
 
 /** A draft with no `revision` is new. It starts empty, so that a retry is the same request whatever was typed since. */

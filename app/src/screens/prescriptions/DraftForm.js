@@ -10,6 +10,7 @@ import { validate } from '#rules/validation.js';
 import { DiscardButton } from './DiscardButton';
 import { MedicineFields } from './MedicineFields';
 import { PatientStrip } from './PatientStrip';
+import { TypingWarnings } from './TypingWarnings';
 import { toLine, useDraftForm } from './useDraftForm';
 
 const unfinishedContent = draftChange.omit({ revision: true });
@@ -92,7 +93,7 @@ export function DraftForm({ patient, draft }) {
             />
           </Card>
           <FieldArray name="items">{renderLines}</FieldArray>
-          <Notice tone="warning" text={t('noChecks')} />
+          <TypingWarnings patient={patient} />
         </Page>
       </Screen>
     </FormikProvider>

@@ -4,6 +4,7 @@ import { PickerField, TextField } from '@components/form';
 import { Card, IconButton, Row } from '@components/ui';
 import { MAX_LENGTHS } from '#rules/prescribing/schemas.js';
 import { FORMS, FREQUENCIES } from '#rules/prescribing/vocabulary.js';
+import { NameSuggestions } from './NameSuggestions';
 
 export function MedicineFields({ index, onRemove }) {
   const { t, i18n } = useTranslation('prescriptions');
@@ -18,6 +19,7 @@ export function MedicineFields({ index, onRemove }) {
   return (
     <Card title={t('medicine', { number })} action={remove}>
       <TextField {...field('name')} autoCorrect={false} maxLength={MAX_LENGTHS.name} />
+      <NameSuggestions name={field('name').name} />
       <Row style={styles.pair}>
         <TextField
           {...field('dose')}

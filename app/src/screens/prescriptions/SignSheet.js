@@ -8,13 +8,13 @@ import { signRequest } from '#rules/prescribing/schemas.js';
 import { isolated } from '#rules/text.js';
 
 /** Signs the revision that was on screen when the sheet opened, and no later one. */
-export function SignSheet({ draft, onClose }) {
+export function SignSheet({ draft, overrides, onClose }) {
   const { t } = useTranslation('prescriptions');
   const signing = useSigning(draft.id);
   const form = useForm({
     schema: signRequest,
     initialValues: { password: '', revision: draft.revision },
-    onSubmit: request => signing.mutateAsync(request),
+    onSubmit: request => signing.mutateAsync({ ...request, overrides }),
   });
   return (
     <FormikProvider value={form}>

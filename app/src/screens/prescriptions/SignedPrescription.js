@@ -8,6 +8,7 @@ import { Button, Card, Fact, Hint, Notice, Page, Text } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { useProvider } from '@store/account';
 import { leftToRight } from '#rules/text.js';
+import { KeptReasons } from './KeptReasons';
 import { PatientStrip } from './PatientStrip';
 import { PrescriptionBadge } from './PrescriptionBadge';
 import { PrescriptionContent } from './PrescriptionContent';
@@ -48,6 +49,7 @@ export function SignedPrescription({ prescription }) {
           <Hint>{t('readOnly')}</Hint>
         </Card>
         <PrescriptionContent prescription={prescription} />
+        <KeptReasons overrides={prescription.overrides} />
         {status === 'signed' && prescription.provider_id === provider.id && (
           <Button
             variant="danger"
