@@ -15,7 +15,7 @@ for (const language of LANGUAGES) {
     const t = (key, values) => app.t(`prescriptions:${key}`, values);
     const allergy = t('checks.serious', { kind: t('checks.kinds.allergy') });
     await app.tab('Patients');
-    await app.tapText(patient.full_name);
+    await app.page.getByRole('button', { name: patient.full_name }).click();
     await writePrescription(app);
 
     await app.fill(t('fields.name'), 'Zuranolone');

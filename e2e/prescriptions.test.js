@@ -13,7 +13,7 @@ async function openProfile({ language = 'en', specialty = 'psychiatrist', patien
   await clinic.pay(await clinic.book(provider, { patient, inMinutes: known ? 300 : 120 }));
   const app = await openApp(clinic, { language, as: provider });
   await app.tab('Patients');
-  await app.tapText(patient.full_name);
+  await app.page.getByRole('button', { name: patient.full_name }).click();
   return { app, provider, patient };
 }
 

@@ -42,6 +42,12 @@ export function DraftReview({ draft }) {
       />
     </Stack>
   );
+  const hasWarnings = checks.data?.warnings.length > 0;
+  const findings = (
+    <Loaded query={checks} rows={1}>
+      {found => <DraftChecks checks={found} answers={answers} />}
+    </Loaded>
+  );
 
   return (
     <Screen title={t('reviewTitle')} actions={actions} footer={footer}>
@@ -49,10 +55,9 @@ export function DraftReview({ draft }) {
         {record => <PatientStrip patient={record} />}
       </Loaded>
       <Page narrow>
-        <Loaded query={checks} rows={1}>
-          {found => <DraftChecks checks={found} answers={answers} />}
-        </Loaded>
+        {hasWarnings && findings}
         <PrescriptionContent prescription={draft} />
+        {!hasWarnings && findings}
       </Page>
       {signing && <SignSheet draft={draft} overrides={answers.overrides} onClose={() => setSigning(false)} />}
     </Screen>
