@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, SECOND } from '#rules/time.js';
-import { clinicForTests } from '#test/clinic.js';
+import { clinicForTests, PASSWORD } from '#test/clinic.js';
 import { LANGUAGES, openApp } from './support/browser.js';
 import { attachAndSubmit, signUp } from './support/signing-up.js';
 
