@@ -51,6 +51,12 @@
         </div>
         <div role="status"></div>
       </section>
+      <section id="bank">
+        <h2>Settle payouts as the bank</h2>
+        <div id="payouts"></div>
+        <button id="check-payouts">Check for payouts</button>
+        <div role="status"></div>
+      </section>
       <section id="checks">
         <h2>Acceptance checks</h2>
         <p>Each button makes new accounts at the check's starting point.</p>
