@@ -9,6 +9,7 @@ import { prescriptions } from './prescriptions/index.js';
 import { schedule } from './schedule/index.js';
 import { service } from './service/index.js';
 import { sessions } from './sessions/index.js';
+import { verification } from './verification/index.js';
 
 /**
  * A feature is `{name}` with any of: `routes`, `frames` (socket), `jobs`, `reactions`,
@@ -25,5 +26,6 @@ export const features = [
   notes,
   plans,
   prescriptions,
+  verification,
   finances,
 ];

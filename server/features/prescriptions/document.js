@@ -1,7 +1,10 @@
 // The PDF is drawn from the frozen record alone, so that a void copy repeats what was signed.
 import moment from 'moment-timezone';
+import { renderSVG } from 'uqr';
+import { verifyUrlOf } from '#features/verification/address.js';
 import { storeFile } from '#platform/files.js';
 import { renderPdf } from '#platform/pdf/render.js';
+import { signPdf } from '#platform/pdf/sign.js';
 import { directionOf, withDosesInOrder } from '#rules/prescribing/direction.js';
 import { FORMS, FREQUENCIES } from '#rules/prescribing/vocabulary.js';
 import { withoutDirectionControls } from '#rules/text.js';
@@ -57,12 +60,16 @@ function contentOf(prescription) {
   };
 }
 
-/** Renders and stores the PDF, marked void if the prescription is. Gives `{id, path, sha256}`. */
-export const storePrescriptionPdf = async (tx, prescription) =>
-  storeFile(tx, {
+/** Renders, signs and stores the PDF, marked void if the prescription is. Gives `{id, path, sha256}`. */
+export async function storePrescriptionPdf(tx, prescription) {
+  const content = contentOf(prescription);
+  const qr = renderSVG(verifyUrlOf(tx, prescription.id), { ecc: 'M', border: 4 });
+  const unsigned = await renderPdf(TEMPLATE, { ...content, qr }, tx.clock.now());
+  return storeFile(tx, {
     purpose: 'prescription',
     ownerId: prescription.provider_id,
     contentType: 'application/pdf',
-    bytes: await renderPdf(TEMPLATE, contentOf(prescription), tx.clock.now()),
+    bytes: await signPdf(tx, unsigned, { holder: prescription.provider_id, name: content.author }),
     claimed: true,
   });
+}

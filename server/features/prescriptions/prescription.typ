@@ -109,8 +109,14 @@
 )
 
 #block(width: 100%, fill: tint, inset: 10pt, above: 14pt, breakable: false, grid(
-  columns: (2fr, 1fr),
+  columns: (1fr, auto),
   column-gutter: 12pt,
-  field("Signed electronically by", "وقّعها إلكترونيًا", strong(typed(rx.prescriber.name))),
-  field("Signed", "وقت التوقيع", rx.signed_at),
+  align: horizon,
+  stack(
+    spacing: 10pt,
+    field("Signed electronically by", "وقّعها إلكترونيًا", strong(typed(rx.prescriber.name))),
+    field("Signed", "وقت التوقيع", rx.signed_at),
+    caption("Scan the code before dispensing", "امسح الرمز قبل الصرف"),
+  ),
+  image(bytes(rx.qr), format: "svg", width: 32mm),
 ))

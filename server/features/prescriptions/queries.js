@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { readPatient } from '#features/patients/records.js';
 import { requireOwnPatient } from '#features/patients/care.js';
+import { verifyUrlOf } from '#features/verification/address.js';
 import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
 import { oneOrNotFound } from '#platform/database/rows.js';
@@ -41,6 +42,7 @@ const present = (context, row) => ({
   patient_name: row.snapshot?.patient.full_name ?? row.patient_name,
   provider_name: row.snapshot?.prescriber.full_name ?? row.provider_name,
   pdf_path: pathOfFile(row.pdf_file_id),
+  verify_url: row.serial && verifyUrlOf(context, row.id),
   void_pdf_path: pathOfFile(row.void_pdf_file_id),
 });
 

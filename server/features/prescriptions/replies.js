@@ -56,6 +56,7 @@ export const prescriptionReply = z.object({
   snapshot: snapshotReply.nullable(),
   overrides: z.array(overrideReply),
   pdf_path: string.nullable(),
+  verify_url: string.nullable(),
   void_reason: string.nullable(),
   voided_at: instant.nullable(),
   void_pdf_path: string.nullable(),
