@@ -1,5 +1,7 @@
 // The PDF is drawn from the frozen record alone, so that a void copy repeats what was signed.
 import moment from 'moment-timezone';
+import { toCardinal as inArabic } from 'n2words/ar-SA';
+import { toCardinal as inEnglish } from 'n2words/en-US';
 import { renderSVG } from 'uqr';
 import { verifyUrlOf } from '#features/verification/address.js';
 import { storeFile } from '#platform/files.js';
@@ -30,6 +32,7 @@ const lineOf = (item, index) => ({
   frequency: FREQUENCIES[item.frequency],
   days: String(item.duration_days),
   quantity: String(item.quantity),
+  quantity_in_words: { en: inEnglish(item.quantity), ar: inArabic(item.quantity) },
   instructions: typed(item.instructions),
 });
 

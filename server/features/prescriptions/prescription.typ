@@ -101,6 +101,9 @@
     stacked(item.frequency.en, item.frequency.ar),
     item.days,
     strong(item.quantity),
+    // Words are harder to alter on paper than figures.
+    [], grid.cell(colspan: 6, inset: (x: 6pt, top: 0pt, bottom: 6pt), both(
+      "Quantity: " + item.quantity_in_words.en, "الكمية: " + item.quantity_in_words.ar)),
     ..if item.instructions.text != "" {
       ([], grid.cell(colspan: 6, inset: (x: 6pt, top: 0pt, bottom: 6pt),
         field("Instructions", "التعليمات", typed(item.instructions))))

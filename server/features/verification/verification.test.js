@@ -41,6 +41,7 @@ test('the PDF is signed by the prescriber, shows a changed byte, and its QR code
   const { doctor, record } = await signed();
   const pdf = Buffer.from(await doctor.get(record.pdf_path));
   if (process.env.SCREENSHOTS) writeFileSync(join(process.env.SCREENSHOTS, 'sealed.pdf'), pdf);
+  assert.match(execFileSync('pdftotext', ['-', '-'], { input: pdf, encoding: 'utf8' }), /Quantity: thirty/);
   const report = inspect(pdf);
   assert.match(report, /Signature is Valid/);
   assert.match(report, /Total document signed/);
