@@ -61,6 +61,9 @@ function checkExposure(mode, env) {
   if (exposed && !env.TLS_CERT_FILE && !env.TRUST_PROXY) {
     throw new StartError('To listen beyond loopback, set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY.');
   }
+  if ((exposed || env.TRUST_PROXY) && !env.PUBLIC_URL) {
+    throw new StartError('Set PUBLIC_URL: each signed prescription carries it in its QR code, for good.');
+  }
 }
 
 /** A feature's own variables, declared by its `settings(mode)` schema, appear under the feature's name. */
