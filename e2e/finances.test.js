@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { displayAmount } from '#rules/money/amounts.js';
 import { leftToRight } from '#rules/text.js';
@@ -14,6 +15,7 @@ const seeIn = (app, group, text) =>
   app.page
     .getByRole('group', { name: app.t(group), exact: true })
     .getByText(text)
+    .first()
     .waitFor();
 
 async function providerWhoEarned(price, language) {
@@ -133,3 +135,63 @@ test('a provider saves a bank account and a reviewer verifies it', async () => {
   await app.see(app.t('finances:bank.status.verified'));
   await Promise.all([app.close(), desk.close()]);
 });
+
+for (const language of LANGUAGES) {
+  test(`a provider traces a fee, filters the list and takes both statements (${language})`, async () => {
+    const app = await openFinances(await providerWhoEarned(20_000, language));
+    const row = kind => app.page.getByRole('group', { name: app.t(`finances:kind.${kind}`), exact: true });
+    await seeIn(app, 'finances:balance.title', app.t('finances:balance.nextRelease', { date: '' }));
+
+    await app.tap(app.t('finances:filter.kind.commission'), 'radio');
+    await row('fee').waitFor({ state: 'detached' });
+    await row('commission').click();
+    await app.page.getByRole('dialog').getByText(sar(20_000)).waitFor();
+    await app.page.getByRole('dialog').getByText(sar(16_000)).waitFor();
+    await app.picture('finances-story');
+    await app.tap(app.t('close'));
+
+    await app.page
+      .getByRole('button', { name: `: ${sar(0)}` })
+      .first()
+      .click();
+    await app.see(app.t('finances:filter.none'));
+    await app.page.getByRole('button', { name: `: ${sar(16_000)}` }).click();
+    await row('commission').waitFor();
+
+    const [download] = await Promise.all([
+      app.page.waitForEvent('download'),
+      app.tap(app.t('finances:statement.csv')),
+    ]);
+    const csv = await readFile(await download.path(), 'utf8');
+    assert.ok(csv.startsWith('\uFEFF') && csv.includes(app.t('finances:kind.fee')));
+    assert.match(csv, /,160\.00\r\n$/);
+    await app.picture('finances-filters');
+
+    const [reply] = await Promise.all([
+      app.page.waitForResponse(/format=pdf/),
+      app.tap(app.t('finances:statement.pdf')),
+    ]);
+    assert.equal(reply.headers()['content-type'], 'application/pdf');
+    await app.control(app.t('documents:share')).click({ trial: true });
+    await app.picture('finances-statement');
+    await app.close();
+  });
+
+  test(`a payout shows when it was paid, and why the bank returned it (${language})`, async () => {
+    const provider = await providerReadyForPayout(20_000, language);
+    const app = await openFinances(provider);
+    await requestPayout(app, '100');
+    await app.tap(app.t('finances:payouts.title'), 'radio');
+    await app.see(app.t('finances:payouts.timeline.requested_at'));
+    const [payout] = (await provider.get('/payouts')).items;
+    const settle = outcome => clinic.operator.post(`/operator/payouts/${payout.id}/settle`, outcome);
+
+    await settle({ status: 'paid' });
+    await app.see(app.t('finances:payouts.timeline.paid_at'));
+    await settle({ status: 'failed', reason: 'Account closed' });
+    await app.see(app.t('finances:payouts.timeline.failed_at'));
+    await app.see('Account closed');
+    await seeIn(app, 'finances:balance.title', sar(16_000));
+    await app.close();
+  });
+}

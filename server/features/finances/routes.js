@@ -28,6 +28,7 @@ import {
   waitingPayoutReply,
 } from './replies.js';
 import { statementAsCsv } from './statement-csv.js';
+import { statementAsPdf } from './statement-pdf.js';
 import { readStatement } from './statement.js';
 
 const own = { access: 'practice' };
@@ -76,20 +77,24 @@ export const routes = [
     '/statements/:month',
     {
       ...own,
-      summary: 'A month’s statement, in your language',
+      summary: 'A month’s statement: a CSV in your language, or a PDF in both',
       params: z.object({ month: ledgerSearch.shape.month.unwrap() }),
-      query: earningsSearch.extend({ format: choice(['csv']).default('csv') }),
-      produces: ['text/csv'],
+      query: earningsSearch.extend({ format: choice(['csv', 'pdf']).default('csv') }),
+      produces: ['text/csv', 'application/pdf'],
     },
     async (context, { params, query }, reply) => {
       const statement = await readStatement(context, params.month, query.currency);
+      const [type, file] =
+        query.format === 'pdf'
+          ? ['application/pdf', await statementAsPdf(statement, context)]
+          : ['text/csv; charset=utf-8', statementAsCsv(statement, context.provider)];
       return reply
-        .type('text/csv; charset=utf-8')
+        .type(type)
         .header(
           'content-disposition',
-          `attachment; filename="statement-${statement.month}-${statement.currency}.csv"`,
+          `attachment; filename="statement-${statement.month}-${statement.currency}.${query.format}"`,
         )
-        .send(statementAsCsv(statement, context.provider));
+        .send(file);
     },
   ),
 

@@ -1,31 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { toDecimal } from '#rules/money/amounts.js';
 import { dateIn } from '#rules/time.js';
-
-const WORDING = {
-  en: {
-    columns: ['Date', 'Description', 'Name', 'Reference', 'Currency', 'Amount', 'Balance'],
-    opening: 'Opening balance',
-    closing: 'Closing balance',
-    fee_earned: 'Session fee',
-    commission_taken: 'Platform commission',
-    fee_refunded: 'Refund',
-    commission_returned: 'Commission returned',
-    payout_requested: 'Payout',
-    payout_failed: 'Payout returned',
-  },
-  ar: {
-    columns: ['التاريخ', 'البيان', 'الاسم', 'المرجع', 'العملة', 'المبلغ', 'الرصيد'],
-    opening: 'الرصيد الافتتاحي',
-    closing: 'الرصيد الختامي',
-    fee_earned: 'رسوم جلسة',
-    commission_taken: 'عمولة المنصة',
-    fee_refunded: 'استرداد',
-    commission_returned: 'إعادة العمولة',
-    payout_requested: 'سحب',
-    payout_failed: 'إعادة مبلغ السحب',
-  },
-};
+import { WORDING } from './statement-wording.js';
 
 /** For Excel: a byte order mark so that it reads Arabic, and no name that it would run as a formula. */
 export function statementAsCsv(statement, { language, timezone }) {

@@ -1,3 +1,4 @@
+import { MINUTE } from '#rules/time.js';
 import { api } from '../client';
 import { useAction, usePages, useWholeList } from '../queries';
 
@@ -8,7 +9,24 @@ export const useBalances = () => useWholeList('/balances');
 export const useEarnings = currency =>
   useWholeList('/earnings', { currency }, { enabled: Boolean(currency) });
 
-export const useLedgerEntries = () => usePages('/ledger-entries');
+export const useLedgerEntries = filters => usePages('/ledger-entries', filters);
+
+/** Every entry of the session or payout that `entry` belongs to, newest first. */
+export const useRelatedEntries = ({ session_id, payout_id }) =>
+  useWholeList('/ledger-entries', session_id ? { session_id } : { payout_id });
+
+export const statementPdfPath = (month, currency) => `/statements/${month}?currency=${currency}&format=pdf`;
+
+/** Read as bytes, since reading it as text would drop the byte order mark that Excel needs. */
+export async function fetchStatementCsv(month, currency) {
+  const bytes = await api.get(
+    `/statements/${month}`,
+    { currency, format: 'csv' },
+    { responseType: 'arraybuffer', timeout: MINUTE },
+  );
+  const base64 = btoa(Array.from(new Uint8Array(bytes), byte => String.fromCharCode(byte)).join(''));
+  return { type: 'text/csv', extension: 'csv', base64 };
+}
 
 export const usePayouts = () => usePages('/payouts');
 

@@ -26,6 +26,12 @@ export function BalanceSummary({ balance }) {
         {balance.in_transit_minor > 0 && (
           <Fact label={t('balance.inTransit')} value={money(balance.in_transit_minor)} />
         )}
+        {balance.next_release_at && (
+          <Fact
+            label={t('balance.nextRelease', { date: formats.at(balance.next_release_at, 'D MMM') })}
+            value={money(balance.next_release_minor)}
+          />
+        )}
         <Hint>{t('balance.hold')}</Hint>
       </Stack>
       <Button

@@ -1,16 +1,14 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { Fact, Hint, Stack } from '@components/ui';
+import { Fact, Hint, Row, Stack, Tappable } from '@components/ui';
 import { useDirection } from '@hooks/useDirection';
 import { useFormats } from '@hooks/useFormats';
-import { useNow } from '@hooks/useNow';
-import { colors, fonts } from '@theme';
+import { colors, fonts, radius } from '@theme';
 import { exponentOf } from '#rules/money/currencies.js';
 import { leftToRight } from '#rules/text.js';
-import { MINUTE } from '#rules/time.js';
 
 const MONTHS = 12;
 const VALUE_ROOM = 18;
@@ -41,12 +39,11 @@ function yearUpTo(lastMonth, earnings) {
   });
 }
 
-export function EarningsChart({ earnings, currency }) {
+export function EarningsChart({ earnings, currency, thisMonth, chosenMonth, onMonthChange }) {
   const { t } = useTranslation('finances');
   const formats = useFormats();
   const mirrored = useDirection() === 'rtl';
   const [width, setWidth] = useState(0);
-  const thisMonth = formats.at(useNow(MINUTE), 'YYYY-MM');
   const year = yearUpTo(thisMonth, earnings);
 
   // Refunds can take a month below zero, so the baseline is not always at the bottom.
@@ -60,7 +57,7 @@ export function EarningsChart({ earnings, currency }) {
     const x = ((mirrored ? MONTHS - 1 - index : index) + 0.5) * column;
     const height = Math.max(2, Math.abs(yOf(net) - yOf(0)));
     const top = net > 0 ? yOf(0) - height : yOf(0);
-    const current = month === thisMonth;
+    const current = month === (chosenMonth ?? thisMonth);
     const fill = current ? colors.teal : colors.tealLight;
     return (
       <G key={month}>
@@ -93,22 +90,27 @@ export function EarningsChart({ earnings, currency }) {
     );
   }
 
-  const spoken = year.map(
-    ({ month, net }) => `${formats.on(month, 'MMMM YYYY')}: ${formats.money(net, currency)}`,
+  const renderTarget = ({ month, net }) => (
+    <Tappable
+      key={month}
+      label={`${formats.on(month, 'MMMM YYYY')}: ${formats.money(net, currency)}`}
+      aria-pressed={month === chosenMonth}
+      onPress={() => onMonthChange(month === chosenMonth ? undefined : month)}
+      style={[styles.target, month === chosenMonth && styles.chosen]}
+    />
   );
+
   const total = year.reduce((sum, { net }) => sum + net, 0);
   return (
     <Stack gap="sm">
-      <View
-        accessible
-        role="img"
-        aria-label={spoken.join('. ')}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <Svg width="100%" height={HEIGHT}>
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Svg aria-hidden width="100%" height={HEIGHT}>
           <Line x1={0} x2={width} y1={yOf(0)} y2={yOf(0)} stroke={colors.tintBorder} />
           {width > 0 && year.map(renderMonth)}
         </Svg>
+        <Row gap="none" style={StyleSheet.absoluteFill}>
+          {year.map(renderTarget)}
+        </Row>
       </View>
       <Fact label={t('earnings.thisMonth')} value={formats.money(year.at(-1).net, currency)} />
       <Fact label={t('earnings.year')} value={formats.money(total, currency)} />
@@ -116,3 +118,8 @@ export function EarningsChart({ earnings, currency }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { flex: 1, minWidth: 0, height: HEIGHT, borderRadius: radius.md },
+  chosen: { borderWidth: 1, borderColor: colors.teal },
+});

@@ -9,13 +9,18 @@ import {
 } from '@api/services/finances';
 import { Card, Chips, ListPage, Loaded, Stack, Text } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
+import { useNow } from '@hooks/useNow';
 import { useProvider } from '@store/account';
 import { colors } from '@theme';
 import { currencyOfCountry } from '#rules/money/currencies.js';
+import { MINUTE } from '#rules/time.js';
 import { BalanceSummary } from './BalanceSummary';
 import { BankAccountLink } from './BankAccountLink';
 import { EarningsChart } from './EarningsChart';
+import { EntryStory } from './EntryStory';
+import { LedgerFilters } from './LedgerFilters';
 import { LedgerLine } from './LedgerLine';
+import { MonthlyStatement } from './MonthlyStatement';
 import { PayoutLine } from './PayoutLine';
 
 const NOTHING_YET = { available_minor: 0, pending_minor: 0, in_transit_minor: 0 };
@@ -27,15 +32,24 @@ export function FinancesTab() {
   const homeCurrency = currencyOfCountry(useProvider()?.licence_country) ?? 'USD';
   const [chosenCurrency, setChosenCurrency] = useState(null);
   const [list, setList] = useState('transactions');
+  const [kind, setKind] = useState();
+  const [month, setMonth] = useState();
+  const [openEntry, setOpenEntry] = useState(null);
+  const thisMonth = formats.at(useNow(MINUTE), 'YYYY-MM');
   const balances = useBalances();
   const bankAccount = useBankAccount();
-  const entries = useLedgerEntries();
+  const entries = useLedgerEntries({ kind, month });
   const payouts = usePayouts();
 
   const held = balances.data ?? [];
   const balance = held.find(({ currency }) => currency === (chosenCurrency ?? homeCurrency)) ??
     held[0] ?? { ...NOTHING_YET, currency: homeCurrency };
   const earnings = useEarnings(balance.currency);
+
+  function showMonth(chosen) {
+    setMonth(chosen);
+    setList('transactions');
+  }
 
   const header = (
     <Stack>
@@ -52,9 +66,23 @@ export function FinancesTab() {
       </Loaded>
       <Card title={t('earnings.title')}>
         <Loaded query={earnings} rows={1} height={160}>
-          {months => <EarningsChart earnings={months} currency={balance.currency} />}
+          {months => (
+            <EarningsChart
+              earnings={months}
+              currency={balance.currency}
+              thisMonth={thisMonth}
+              chosenMonth={month}
+              onMonthChange={showMonth}
+            />
+          )}
         </Loaded>
       </Card>
+      <MonthlyStatement
+        month={month ?? thisMonth}
+        thisMonth={thisMonth}
+        currency={balance.currency}
+        onMonthChange={showMonth}
+      />
       {bankAccount.data !== undefined && <BankAccountLink account={bankAccount.data} />}
       <Chips
         label={t('history')}
@@ -62,6 +90,9 @@ export function FinancesTab() {
         value={list}
         onChange={setList}
       />
+      {list === 'transactions' && (
+        <LedgerFilters kind={kind} month={month} onKindChange={setKind} onMonthChange={setMonth} />
+      )}
     </Stack>
   );
 
@@ -75,19 +106,23 @@ export function FinancesTab() {
             {day}
           </Text>
         )}
-        <LedgerLine entry={entry} />
+        <LedgerLine entry={entry} onPress={() => setOpenEntry(entry)} />
       </Stack>
     );
   }
   const renderPayout = payout => <PayoutLine payout={payout} />;
+  const wording = list === 'transactions' && (kind || month) ? 'filter' : list;
 
   return (
-    <ListPage
-      query={list === 'payouts' ? payouts : entries}
-      refreshes={[balances, earnings, bankAccount]}
-      header={header}
-      empty={{ icon: LIST_ICONS[list], title: t(`${list}.none`), hint: t(`${list}.noneHint`) }}
-      renderItem={list === 'payouts' ? renderPayout : renderEntry}
-    />
+    <>
+      <ListPage
+        query={list === 'payouts' ? payouts : entries}
+        refreshes={[balances, earnings, bankAccount]}
+        header={header}
+        empty={{ icon: LIST_ICONS[list], title: t(`${wording}.none`), hint: t(`${wording}.noneHint`) }}
+        renderItem={list === 'payouts' ? renderPayout : renderEntry}
+      />
+      {openEntry && <EntryStory entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Hint, IconTile, Row, Stack, Text } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { colors } from '@theme';
+import { titleKeyOf } from './entry-title';
 
 const ICONS = {
   fee: 'video-outline',
@@ -9,39 +10,40 @@ const ICONS = {
   refund: 'cash-refund',
   payout: 'bank-transfer-out',
 };
-const REVERSIBLE = ['commission', 'payout'];
 
-export function LedgerLine({ entry }) {
+export function LedgerLine({ entry, onPress }) {
   const { t } = useTranslation('finances');
   const formats = useFormats();
   const credit = entry.amount_minor > 0;
-  const title = t(`${credit && REVERSIBLE.includes(entry.kind) ? 'reversed' : 'kind'}.${entry.kind}`);
+  const title = t(titleKeyOf(entry));
 
   return (
-    <Card role="group" aria-label={title}>
-      <Row>
-        <IconTile name={ICONS[entry.kind]} />
-        <Stack gap="xs" grow>
-          <Row spread wrap gap="xs">
-            <Text variant="strong">{title}</Text>
-            <Text variant="strong" color={credit ? colors.success : colors.ink}>
-              {formats.money(entry.amount_minor, entry.currency)}
-            </Text>
-          </Row>
-          <Row spread wrap gap="xs">
-            <Hint own={Boolean(entry.patient_name)}>
-              {entry.patient_name ?? formats.time(entry.created_at)}
-            </Hint>
-            {entry.state === 'pending' && (
-              <Badge
-                tone="warning"
-                text={t('transactions.pendingUntil', { date: formats.at(entry.available_at, 'D MMM') })}
-              />
-            )}
-            {entry.state === 'paid_out' && <Badge tone="success" text={t('payouts.status.paid')} />}
-          </Row>
-        </Stack>
-      </Row>
-    </Card>
+    <Stack role="group" aria-label={title}>
+      <Card onPress={onPress}>
+        <Row>
+          <IconTile name={ICONS[entry.kind]} />
+          <Stack gap="xs" grow>
+            <Row spread wrap gap="xs">
+              <Text variant="strong">{title}</Text>
+              <Text variant="strong" color={credit ? colors.success : colors.ink}>
+                {formats.money(entry.amount_minor, entry.currency)}
+              </Text>
+            </Row>
+            <Row spread wrap gap="xs">
+              <Hint own={Boolean(entry.patient_name)}>
+                {entry.patient_name ?? formats.time(entry.created_at)}
+              </Hint>
+              {entry.state === 'pending' && (
+                <Badge
+                  tone="warning"
+                  text={t('transactions.pendingUntil', { date: formats.at(entry.available_at, 'D MMM') })}
+                />
+              )}
+              {entry.state === 'paid_out' && <Badge tone="success" text={t('payouts.status.paid')} />}
+            </Row>
+          </Stack>
+        </Row>
+      </Card>
+    </Stack>
   );
 }

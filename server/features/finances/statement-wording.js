@@ -1,0 +1,28 @@
+export const WORDING = {
+  en: {
+    title: 'Monthly statement',
+    note: 'Balances include earnings that are still pending.',
+    columns: ['Date', 'Description', 'Name', 'Reference', 'Currency', 'Amount', 'Balance'],
+    opening: 'Opening balance',
+    closing: 'Closing balance',
+    fee_earned: 'Session fee',
+    commission_taken: 'Platform commission',
+    fee_refunded: 'Refund',
+    commission_returned: 'Commission returned',
+    payout_requested: 'Payout',
+    payout_failed: 'Payout returned',
+  },
+  ar: {
+    title: 'كشف الحساب الشهري',
+    note: 'تشمل الأرصدة الأرباح التي ما زالت معلّقة.',
+    columns: ['التاريخ', 'البيان', 'الاسم', 'المرجع', 'العملة', 'المبلغ', 'الرصيد'],
+    opening: 'الرصيد الافتتاحي',
+    closing: 'الرصيد الختامي',
+    fee_earned: 'رسوم جلسة',
+    commission_taken: 'عمولة المنصة',
+    fee_refunded: 'استرداد',
+    commission_returned: 'إعادة العمولة',
+    payout_requested: 'سحب',
+    payout_failed: 'إعادة مبلغ السحب',
+  },
+};
