@@ -5,9 +5,6 @@ const { TEST_DATABASE_URL } = process.env;
 
 export const onPostgres = Boolean(TEST_DATABASE_URL);
 
-/** Options for a test that means something only with real concurrency. */
-export const postgresOnly = { skip: !onPostgres && 'needs TEST_DATABASE_URL' };
-
 async function administer(statement) {
   const client = new pg.Client(TEST_DATABASE_URL);
   await client.connect();
