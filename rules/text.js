@@ -5,7 +5,7 @@ const SEARCH_FOLDS = { ة: 'ه', ى: 'ي', ٱ: 'ا', ـ: '' };
 export const withoutDirectionControls = text => text.replace(DIRECTION_CONTROLS, '');
 
 /** Arabic-Indic and Persian digits both keep their value in the low four bits. */
-export const westernDigits = text => text.replace(EASTERN_DIGITS, digit => digit.charCodeAt(0) % 16);
+const westernDigits = text => text.replace(EASTERN_DIGITS, digit => digit.charCodeAt(0) % 16);
 
 /** A number, code or address as typed or pasted, ready to parse. */
 export const cleanTyped = text => westernDigits(withoutDirectionControls(text)).trim();

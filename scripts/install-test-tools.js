@@ -1,7 +1,12 @@
 // Installs the programs that tests drive, where they are missing.
 import { findChromium, findOnPath, run } from './programs.js';
 
-const DEBIAN_PACKAGES = { pdftotext: 'poppler-utils', zbarimg: 'zbar-tools', hledger: 'hledger' };
+const DEBIAN_PACKAGES = {
+  pdftotext: 'poppler-utils',
+  zbarimg: 'zbar-tools',
+  hledger: 'hledger',
+  openssl: 'openssl',
+};
 
 const missing = Object.entries(DEBIAN_PACKAGES)
   .filter(([program]) => !findOnPath(program))

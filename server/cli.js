@@ -1,6 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { commandSets } from '#features/commands.js';
+import { openPool } from '#platform/database/pool.js';
+import { createLog } from '#platform/log.js';
+import { readSettings } from '#platform/settings.js';
 import { StartError } from '#platform/start-error.js';
 
 function stopOnSignal(server) {
@@ -16,8 +19,11 @@ program
   .option('--empty', 'leave the sample clinic out')
   .option('--memory', 'store nothing')
   .action(async options => {
+    // The embedded database opens on its own thread while the server's code loads.
+    const settings = readSettings({ mode: 'demo', memory: options.memory, env: process.env, features: [] });
+    const pool = await openPool(settings, createLog(settings));
     const { describeDemo, startDemo } = await import('./demo/start.js');
-    const server = await startDemo({ ...options, env: process.env });
+    const server = await startDemo({ ...options, pool, env: process.env });
     stopOnSignal(server);
     console.log(describeDemo(server, options));
   });

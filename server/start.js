@@ -3,6 +3,7 @@ import { features as productFeatures } from '#features/index.js';
 import { createClock } from '#platform/clock.js';
 import { openDatabase } from '#platform/database/index.js';
 import { claimInstallation } from '#platform/database/installation.js';
+import { openPool } from '#platform/database/pool.js';
 import { SYSTEM } from '#platform/http/access.js';
 import { buildHttpApp } from '#platform/http/app.js';
 import { startJobs } from '#platform/jobs.js';
@@ -25,7 +26,7 @@ async function listen(app, { port, host }) {
  * Builds and starts a server. Gives `{url, context, stop}`.
  * A feature's `start(context)` may add services to the context, and may give a function that stops them.
  */
-export async function startServer({ mode, memory, env, extraFeatures = [], logDestination }) {
+export async function startServer({ mode, memory, env, extraFeatures = [], logDestination, pool }) {
   const features = [...productFeatures, ...extraFeatures];
   const settings = readSettings({ mode, memory, env, features });
   const log = createLog(settings, logDestination);
@@ -35,7 +36,7 @@ export async function startServer({ mode, memory, env, extraFeatures = [], logDe
   }
 
   try {
-    const { db } = await openDatabase(settings, log);
+    const db = await openDatabase(pool ?? (await openPool(settings, log)));
     stoppers.push(() => db.destroy());
     const vault = createVault(settings.secretKey);
     const installation = await claimInstallation(db, settings, vault);

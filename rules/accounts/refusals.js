@@ -17,6 +17,10 @@ export const accountRefusals = defineRefusals({
     en: 'An account with this email already exists.',
     ar: 'يوجد حساب بهذا البريد الإلكتروني.',
   },
+  email_mismatch: {
+    en: 'This is not the email of your account.',
+    ar: 'هذا ليس البريد الإلكتروني لحسابك.',
+  },
   licence_expired: { en: 'This licence has already expired.', ar: 'انتهت صلاحية هذا الترخيص.' },
   reset_code_invalid: {
     en: 'This code is wrong, used or expired. Ask for a new one.',

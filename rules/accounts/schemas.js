@@ -30,6 +30,7 @@ export const licenceRequest = z.object({
 });
 
 export const signUpRequest = licenceRequest.extend({
+  id: id.optional(),
   full_name: fullName,
   specialty: choice(SPECIALTIES),
   email,
@@ -40,7 +41,7 @@ export const signUpRequest = licenceRequest.extend({
 
 export const signInRequest = z.object({ email, password });
 
-export const refreshRequest = z.object({ refresh_token: z.string().min(1).max(200) });
+export const refreshRequest = z.object({ refresh_token: z.string().min(1).max(200), id: id.optional() });
 
 export const resetRequest = z.object({ email });
 
@@ -57,7 +58,17 @@ export const profileRequest = z.object({
   timezone: timeZone.optional(),
 });
 
-export const reviewerRequest = z.object({ full_name: fullName, email, password: newPassword });
+export const deletionRequest = z.object({
+  id: id.optional(),
+  email: typed(email, value => value.replace(/\s/g, '')),
+});
+
+export const reviewerRequest = z.object({
+  id: id.optional(),
+  full_name: fullName,
+  email,
+  password: newPassword,
+});
 
 export const approvalRequest = z.object({ submission_id: id.optional() });
 

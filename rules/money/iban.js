@@ -1,6 +1,7 @@
-import { isValidIBAN } from 'ibantools';
+import { countrySpecs, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 import { typed } from '../fields.js';
+import { cleanTyped } from '../text.js';
 import { because, fieldRefusals } from '../validation.js';
 import { moneyRefusals } from './refusals.js';
 
@@ -18,5 +19,13 @@ export const iban = typed(
   }),
   compact,
 );
+
+const SHORTEST = 15;
+
+/** Whether the text is as long as an IBAN of its country, so that it can be judged. */
+export function hasFullIbanLength(text) {
+  const value = compact(cleanTyped(text));
+  return value.length >= (countrySpecs[value.slice(0, 2)]?.chars ?? SHORTEST);
+}
 
 export const maskIban = value => `${value.slice(0, 2)}•• •••• ${value.slice(-4)}`;

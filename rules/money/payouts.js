@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choice, filePath, id, optionalText, orNull, password, text, whole } from '../fields.js';
+import { choice, filePath, id, optionalText, orNull, pageQuery, password, text, whole } from '../fields.js';
 import { because, fieldRefusals } from '../validation.js';
 import { displayAmount } from './amounts.js';
 import { currency as currencyCode } from './currencies.js';
@@ -22,10 +22,13 @@ export const bankAccountRequest = z.object({
 
 export const payoutRequest = z.object({
   id: id.optional(),
-  amount_minor: whole(1, MAX_AMOUNT_MINOR),
+  // Zero is well formed, so that asking for all of an empty balance is refused as below the minimum.
+  amount_minor: whole(0, MAX_AMOUNT_MINOR),
   currency: currencyCode,
   bank_account_id: orNull(id),
 });
+
+export const payoutSearch = pageQuery.extend({ id: id.optional() });
 
 export const settlementRequest = z
   .object({ status: choice(['paid', 'failed']), reason: optionalText(500) })
@@ -34,8 +37,14 @@ export const settlementRequest = z
     because(fieldRefusals.required(), ['reason']),
   );
 
+export const debtSettlementRequest = z.object({
+  amount_minor: whole(-MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR).refine(amount => amount !== 0),
+  currency: currencyCode,
+  note: text(200),
+});
+
 /** Gives a refusal, or null for yes. The minimum is judged first, of the balance as well as the amount. */
-export function whyNotPayout({ amountMinor, availableMinor, currency, verified }) {
+export function whyNotAmount({ amountMinor, availableMinor, currency }) {
   if (availableMinor < MINIMUM_PAYOUT_MINOR || amountMinor < MINIMUM_PAYOUT_MINOR) {
     const minimum = displayAmount(MINIMUM_PAYOUT_MINOR, currency);
     return moneyRefusals.payout_below_minimum({ minimum }).at('amount_minor');
@@ -44,5 +53,5 @@ export function whyNotPayout({ amountMinor, availableMinor, currency, verified }
     const available = displayAmount(availableMinor, currency);
     return moneyRefusals.payout_exceeds_balance({ available }).at('amount_minor');
   }
-  return verified ? null : moneyRefusals.bank_account_unverified();
+  return null;
 }

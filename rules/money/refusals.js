@@ -28,6 +28,26 @@ export const moneyRefusals = defineRefusals({
     en: 'This payout has failed, and its amount is back in the balance.',
     ar: 'تعذّر هذا السحب، وأُعيد مبلغه إلى الرصيد.',
   },
+  account_not_closed: {
+    status: 409,
+    en: 'This account is open. Its owner requests their own payouts.',
+    ar: 'هذا الحساب مفتوح، وصاحبه هو من يطلب السحب.',
+  },
+  debt_differs: {
+    status: 409,
+    en: ({ available }) => `The available balance is ${available}. Settle exactly that amount.`,
+    ar: ({ available }) => `الرصيد المتاح ${leftToRight(available)}. أدخل هذا المبلغ بعينه.`,
+  },
+  debt_not_final: {
+    status: 409,
+    en: 'Some of this account’s money is still pending or on its way. Write off what remains after it settles.',
+    ar: 'بعض أموال هذا الحساب معلّق أو في الطريق. اشطب ما يتبقى بعد تسويته.',
+  },
+  money_still_owed: {
+    status: 409,
+    en: 'Bank details are kept until everything owed is settled.',
+    ar: 'تُحفظ البيانات البنكية حتى تُسوّى كل المستحقات.',
+  },
   reference_reused: {
     status: 409,
     en: 'This reference was already reported with other details.',

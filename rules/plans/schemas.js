@@ -15,4 +15,7 @@ export const planRequest = z.object({
   goals: z.array(goal).max(MAX_GOALS),
 });
 
+/** The id is the new version's, never that of the one being edited. */
+export const planVersionRequest = planRequest.extend({ id: id.optional() });
+
 export const planSearch = pageQuery.extend({ patient_id: id });

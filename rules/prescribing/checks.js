@@ -3,13 +3,21 @@ import { leftToRight } from '../text.js';
 import { DAY, toMs } from '../time.js';
 import { AGE_CAUTIONS, maximumAt } from './age-cautions.js';
 import { readAllergies } from './allergies.js';
-import { exposuresOf, overlap, peakMg, totalMg } from './exposures.js';
-import { drugsNamedIn } from './formulary.js';
+import { replacedBy, withoutRenewed } from './courses.js';
+import { exposuresOf, overlap, peakMg, periodsOf } from './exposures.js';
 import { interactionsBetween, isIn } from './interactions.js';
 
 const DEFAULT_WASHOUT_DAYS = 2;
 const ADULT_AGE = 18;
-const ONE_AT_A_TIME = ['ssri', 'snri', 'tricyclic', 'antipsychotic', 'stimulant', 'gabapentinoid', 'nsaid'];
+const ONE_AT_A_TIME = new Set([
+  'ssri',
+  'snri',
+  'tricyclic',
+  'antipsychotic',
+  'stimulant',
+  'gabapentinoid',
+  'nsaid',
+]);
 
 /** The id names the facts, so a reason given for one warning never answers another. */
 function warning(kind, facts, drugs, { serious = false, en, ar }) {
@@ -18,6 +26,7 @@ function warning(kind, facts, drugs, { serious = false, en, ar }) {
     id: [kind, ...drugs.map(drug => drug.id).sort(), ...facts].join(':'),
     kind,
     serious,
+    drugs,
     text: { en: `${names('en')}: ${en}`, ar: `${names('ar')}: ${ar}` },
   };
 }
@@ -37,54 +46,65 @@ function allergyWarnings(drugs, allergies) {
     .map(drug => warning('allergy', [], [drug], { serious: true, ...ALLERGY_TEXTS[matchOf(drug)] }));
 }
 
-function interactionWarnings([exposure, other], now) {
-  if (exposure.drug === other.drug) return [];
-  const drugs = [exposure.drug, other.drug];
-  return interactionsBetween(...drugs).flatMap(rule => {
-    if (other.until > now) return warning('interaction', [rule.id], drugs, rule);
-    const washoutDays = other.drug.washoutDays ?? rule.washoutDays ?? DEFAULT_WASHOUT_DAYS;
-    if (now >= other.until + washoutDays * DAY) return [];
-    return warning('interaction', [rule.id], drugs, {
-      serious: rule.serious,
-      en: `${rule.en} ${other.drug.name.en} has stopped, but its ${washoutDays}-day washout has not passed.`,
-      ar: `${rule.ar} توقف ${other.drug.name.ar} ولم تنقضِ فترة زوال أثره (بالأيام: ${washoutDays}).`,
-    });
+function interactionWarnings({ drug }, other, now) {
+  if (drug === other.drug) return [];
+  const drugs = [drug, other.drug];
+  const washoutOf = rule => other.drug.washoutDays ?? rule.washoutDays ?? DEFAULT_WASHOUT_DAYS;
+  const afterStopping = rule => ({
+    serious: rule.serious,
+    en: `${rule.en} ${other.drug.name.en} has stopped, but its ${washoutOf(rule)}-day washout has not passed.`,
+    ar: `${rule.ar} توقف ${other.drug.name.ar} ولم تنقضِ فترة زوال أثره (بالأيام: ${washoutOf(rule)}).`,
   });
+  return interactionsBetween(drug, other.drug)
+    .filter(rule => now < other.until + washoutOf(rule) * DAY)
+    .map(rule => warning('interaction', [rule.id], drugs, other.until > now ? rule : afterStopping(rule)));
 }
 
-function duplicateWarnings([exposure, other]) {
+const SAME_DRUG = {
+  en: 'another line or a current prescription already has it.',
+  ar: 'موجود في بند آخر أو في وصفة سارية.',
+};
+const SAME_CLASS = { en: 'two drugs of one class.', ar: 'دواءان من فئة واحدة.' };
+
+function duplicateWarnings(exposure, other) {
+  const { drug } = exposure;
   if (!overlap(exposure, other)) return [];
-  if (exposure.drug === other.drug) {
-    return warning('duplicate', [], [exposure.drug], {
-      en: 'another line or a current prescription already has it.',
-      ar: 'موجود في بند آخر أو في وصفة سارية.',
-    });
-  }
-  if (!ONE_AT_A_TIME.some(name => isIn(exposure.drug, [name]) && isIn(other.drug, [name]))) return [];
-  return warning('duplicate', [], [exposure.drug, other.drug], {
-    en: 'two drugs of one class.',
-    ar: 'دواءان من فئة واحدة.',
-  });
+  if (drug === other.drug) return [warning('duplicate', [], [drug], SAME_DRUG)];
+  const isShared = name => ONE_AT_A_TIME.has(name) && other.drug.classes.includes(name);
+  return drug.classes.some(isShared) ? [warning('duplicate', [], [drug, other.drug], SAME_CLASS)] : [];
 }
 
-/** The prescriber's own earlier line is probably being renewed, so a total that needs it is only a caution. */
-function doseWarnings(drug, { written, current, providerId, age, now }) {
+const DOSE_TEXTS = {
+  inDraft: { en: excess => excess, ar: excess => excess },
+  withCurrent: {
+    en: excess => `together with a current prescription, ${excess} To change its dose, renew or replace it.`,
+    ar: excess => `مع وصفة سارية، ${excess} لتغيير جرعتها جدّدها أو استبدلها.`,
+  },
+  doubtful: {
+    en: excess => `if all its lines are taken together, ${excess}`,
+    ar: excess => `إذا أُخذت كل بنوده معًا فإن ${excess}`,
+  },
+};
+
+const atEarliest = exposures => exposures.map(exposure => ({ ...exposure, from: exposure.earliestFrom }));
+
+/** A total is only a caution where it rests on a doubt: an unmarked line that looks like a taper's step. */
+function doseWarnings(drug, { written, current, age }) {
   const maximum = maximumAt(drug, age);
   if (!maximum) return [];
   const [lines, earlier] = [written, current].map(exposures =>
     exposures.filter(exposure => exposure.drug === drug),
   );
-  const peak = peakMg([...lines, ...earlier.filter(exposure => exposure.providerId !== providerId)], now);
+  const peak = peakMg(lines, earlier);
   const serious = peak > maximum;
-  const total = serious ? peak : totalMg([...lines, ...earlier]);
+  const total = serious ? peak : peakMg(atEarliest(lines), atEarliest(earlier));
   if (total <= maximum) return [];
-  const [en, ar] = serious
-    ? ['', '']
-    : ['if all its lines are taken together, ', 'إذا أُخذت كل بنوده معًا فإن '];
+  const source = peak > peakMg(lines, []) ? 'withCurrent' : 'inDraft';
+  const { en, ar } = DOSE_TEXTS[serious ? source : 'doubtful'];
   return warning('dose', [total], [drug], {
     serious,
-    en: `${en}${total} mg a day is over the usual maximum of ${maximum} mg.`,
-    ar: `${ar}${leftToRight(`${total} mg`)} يوميًا تتجاوز الحد المعتاد ${leftToRight(`${maximum} mg`)}.`,
+    en: en(`${total} mg a day is over the usual maximum of ${maximum} mg.`),
+    ar: ar(`${leftToRight(`${total} mg`)} يوميًا تتجاوز الحد المعتاد ${leftToRight(`${maximum} mg`)}.`),
   });
 }
 
@@ -93,45 +113,78 @@ const ageWarnings = (drug, age) =>
     ({ classes, from = 0, under = Infinity }) => isIn(drug, classes) && age >= from && age < under,
   ).map(caution => warning('age', [caution.id], [drug], caution));
 
-const distinct = values => [...new Set(values)];
-
-function uncheckedNames(draft, history, now) {
-  const isRunning = ({ signed_at: signedAt, voided_at: voidedAt }, item) =>
-    !voidedAt && toMs(signedAt) + item.duration_days * DAY > now;
-  const running = history.flatMap(earlier => earlier.items.filter(item => isRunning(earlier, item)));
-  return distinct([...draft.items, ...running].map(item => item.name)).filter(
-    name => name && drugsNamedIn(name).length === 0,
-  );
+/** What `compare` finds between each written exposure and the rest. A loop, since there may be 2,000 pairs. */
+function overPairs(written, others, compare) {
+  const all = [...written, ...others];
+  const found = [];
+  written.forEach((exposure, at) => {
+    for (let next = at + 1; next < all.length; next += 1) found.push(...compare(exposure, all[next]));
+  });
+  return found;
 }
 
+const distinct = values => [...new Set(values)];
+
+function firstOfEach(values, keyOf) {
+  const seen = new Set();
+  return values.filter(value => !seen.has(keyOf(value)) && seen.add(keyOf(value)));
+}
+
+const namesOf = periods => distinct(periods.map(({ item }) => item.name)).filter(Boolean);
+
+const isAmountUnknown = ({ dailyMg, item }) =>
+  dailyMg === null || (item.frequency === 'as_needed' && !item.max_per_day);
+
+/** A total is also unknown when a current line of the same drug has no known amount. */
+const isDoseUnknown = (exposure, current, age) =>
+  age < ADULT_AGE ||
+  !exposure.drug.maxDailyMg ||
+  isAmountUnknown(exposure) ||
+  current.some(other => other.drug === exposure.drug && overlap(exposure, other) && isAmountUnknown(other));
+
+/** The earlier lines as they will stand once the draft is signed, the last to end first. */
+const earlierPeriods = (draft, history, now) =>
+  history
+    .map(earlier =>
+      draft.replaces_id && earlier.id === draft.replaces_id
+        ? { ...earlier, voided_at: earlier.voided_at ?? now }
+        : earlier,
+    )
+    .flatMap(earlier => periodsOf(earlier, earlier.signed_at))
+    .sort((one, other) => other.until - one.until);
+
 /**
- * `history` is the patient's signed and voided prescriptions from every prescriber. Gives the warnings,
- * serious first; the names that the formulary lacks; and the names whose daily dose could not be judged.
+ * `history` is the patient's signed and voided prescriptions from every prescriber. Gives the warnings, serious
+ * first; the names that were `checked`; those that the formulary lacks; and those whose daily dose it cannot judge.
  */
 export function checkPrescription({ draft, history, allergies, age, now: instant }) {
   const now = toMs(instant);
-  const written = exposuresOf(draft, now);
-  const earlier = history.flatMap(prescription => exposuresOf(prescription, prescription.signed_at));
-  const current = earlier.filter(exposure => exposure.until > now);
+  const lines = periodsOf(draft, now);
+  const past = earlierPeriods(draft, history, now);
+  const running = withoutRenewed(
+    past.filter(({ until }) => until > now),
+    replacedBy([draft, ...history], history),
+  );
+  const isRenewed = ({ prescription }) => draft.renews_id && prescription.id === draft.renews_id;
+
+  const written = exposuresOf(lines);
+  const current = exposuresOf(running.filter(period => !isRenewed(period)));
+  const lastTaken = firstOfEach(exposuresOf(past), ({ drug }) => drug);
   const drugs = distinct(written.map(exposure => exposure.drug));
-  const pairsWith = others =>
-    written.flatMap((exposure, at) => [...written.slice(at + 1), ...others].map(other => [exposure, other]));
 
   const found = [
     ...allergyWarnings(drugs, allergies),
-    ...pairsWith(earlier).flatMap(pair => interactionWarnings(pair, now)),
-    ...drugs.flatMap(drug =>
-      doseWarnings(drug, { written, current, providerId: draft.provider_id, age, now }),
-    ),
-    ...pairsWith(current).flatMap(duplicateWarnings),
+    ...overPairs(written, lastTaken, (exposure, other) => interactionWarnings(exposure, other, now)),
+    ...drugs.flatMap(drug => doseWarnings(drug, { written, current, age })),
+    ...overPairs(written, current, duplicateWarnings),
     ...drugs.flatMap(drug => ageWarnings(drug, age)),
   ];
-  const warnings = found.filter((one, at) => found.findIndex(({ id }) => id === one.id) === at);
-  const isDoseUnknown = ({ drug, dailyMg, item }) =>
-    age < ADULT_AGE || !drug.maxDailyMg || dailyMg === null || item.frequency === 'as_needed';
+  const warnings = firstOfEach(found, ({ id }) => id);
+  const all = [...lines, ...running];
   return {
     warnings: [...warnings.filter(one => one.serious), ...warnings.filter(one => !one.serious)],
-    unchecked: uncheckedNames(draft, history, now),
-    uncheckedDoses: distinct(written.filter(isDoseUnknown).map(({ item }) => item.name)),
+    checked: namesOf(all.filter(period => period.drugs.length > 0)),
+    unchecked: namesOf(all.filter(period => period.drugs.length === 0)),
+    uncheckedDoses: namesOf(written.filter(exposure => isDoseUnknown(exposure, current, age))),
   };
 }

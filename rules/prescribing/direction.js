@@ -12,3 +12,12 @@ export function withDosesInOrder(text) {
   const plain = withoutDirectionControls(text);
   return ARABIC.test(plain) ? plain.replace(LATIN_RUN, leftToRight) : plain;
 }
+
+/** For a screen, which takes its direction from the first letter outside the doses unless a mark sets it. */
+export const asPrinted = text =>
+  ARABIC.test(text)
+    ? (directionOf(text) === 'rtl' ? '\u200F' : '\u200E') + withDosesInOrder(text)
+    : withoutDirectionControls(text);
+
+/** Whether a text field may draw this text's doses in another order than the PDF does. */
+export const mayShowReordered = text => ARABIC.test(text) && /\d\s*[-–+/:]\s*\d|\d\s*[A-Za-zµ%]/.test(text);

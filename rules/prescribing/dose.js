@@ -34,11 +34,13 @@ const DOSE = new RegExp(String.raw`^${NUMBER}(?:\s*[-–]\s*${NUMBER})?\s*(\D*)$
 // The comma marks thousands to some readers and decimals to others.
 const AMBIGUOUS = /^[1-9]\d{0,2},\d{3}$/;
 
+const withPlainFigures = typed => cleanTyped(typed).replace(/٫/g, '.').replace(/[،٬]/g, ',');
+const unitOf = word => UNITS.get(word) ?? UNITS.get(searchKey(word).replace(/\.$/, ''));
 const toNumber = digits => Number(digits.replace(',', '.'));
 
 /** Gives `{amount, upTo, unit, text}`, where `upTo` is the top of a range or the amount again; or `{refusal}`. */
 export function readDose(typed) {
-  const match = DOSE.exec(cleanTyped(typed).replace(/٫/g, '.').replace(/[،٬]/g, ','));
+  const match = DOSE.exec(withPlainFigures(typed));
   if (!match) return { refusal: prescribingRefusals.dose_unreadable() };
 
   const [, low, high, unitTyped] = match;
@@ -49,7 +51,7 @@ export function readDose(typed) {
   }
 
   const [amount, upTo] = [toNumber(low), toNumber(high ?? low)];
-  const unit = UNITS.get(searchKey(unitTyped).replace(/\.$/, ''));
+  const unit = unitOf(unitTyped);
   if (amount === 0) return { refusal: prescribingRefusals.dose_zero() };
   if (upTo < amount) return { refusal: prescribingRefusals.dose_range_reversed() };
   if (!unitTyped) return { refusal: prescribingRefusals.dose_needs_unit() };
@@ -61,3 +63,23 @@ export function readDose(typed) {
 
 /** A dose that cannot be read yet stays as typed, so that a draft loses nothing. */
 export const normaliseDose = typed => readDose(typed).text ?? typed;
+
+const MG_PER_UNIT = { mg: 1, g: 1000, mcg: 0.001 };
+
+/** Null for a unit that is not a weight. */
+export const inMg = (amount, unit) =>
+  MG_PER_UNIT[unit] ? Number((amount * MG_PER_UNIT[unit]).toFixed(7)) : null;
+
+const STRENGTH = new RegExp(String.raw`^\D*?${NUMBER}\s*(\p{L}*)(?:\s*/\s*${NUMBER}?\s*(\p{L}+))?\D*$`, 'u');
+
+/**
+ * The one strength that a name holds: `{amount, unit}` for `Lustral 50 mg tablets`, with no unit for `Lustral 50`,
+ * and with `perMl` for `Depakine 200 mg/5 mL`. Null for none, or for several, as in `Sinemet 25/250 mg`.
+ */
+export function readStrength(name) {
+  const match = /\p{Nd}/u.test(name) && STRENGTH.exec(withPlainFigures(name));
+  if (!match || AMBIGUOUS.test(match[1])) return null;
+  const [, amount, unit, volume = '1', per] = match;
+  if (per && (unitOf(per) !== 'mL' || toNumber(volume) === 0)) return null;
+  return { amount: toNumber(amount), unit: unitOf(unit), perMl: per && toNumber(volume) };
+}

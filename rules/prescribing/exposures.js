@@ -1,50 +1,40 @@
 // Turns prescription lines into what the checks compare: which drug, how much a day, and until when.
 import { DAY, toMs } from '../time.js';
-import { readDose } from './dose.js';
+import { scheduleOf } from './courses.js';
 import { drugsNamedIn } from './formulary.js';
+import { dailyMgOf } from './quantity.js';
 
-const MG_PER_UNIT = { mg: 1, g: 1000, mcg: 0.001 };
-const DOSES_A_DAY = { twice_daily: 2, three_times_daily: 3, four_times_daily: 4 };
-const NOT_BY_MOUTH = ['injection', 'patch', 'nasal_spray'];
-
-function dailyMgOf({ dose, frequency, form }) {
-  const { upTo, unit } = readDose(dose ?? '');
-  if (!MG_PER_UNIT[unit] || NOT_BY_MOUTH.includes(form)) return null;
-  return upTo * MG_PER_UNIT[unit] * (DOSES_A_DAY[frequency] ?? 1);
-}
-
-/** Lines do not mark tapers, so a new dose of the same drug, straight below and taken alike, is read as a step. */
-const isNextStep = (previous, drug, item) =>
-  previous?.drug === drug &&
-  previous.item.frequency === item.frequency &&
-  previous.item.form === item.form &&
-  previous.item.dose !== item.dose;
-
-/** One exposure for each known drug of each line. */
-export function exposuresOf(prescription, start) {
+/** Each line with the instants between which it is taken. Voiding stops it. */
+export function periodsOf(prescription, signedAt) {
+  const start = toMs(signedAt);
   const stoppedAt = prescription.voided_at ? toMs(prescription.voided_at) : Infinity;
-  const exposures = [];
-  for (const item of prescription.items) {
-    const drugs = drugsNamedIn(item.name);
-    for (const drug of drugs) {
-      const previous = exposures.at(-1);
-      const isStep = isNextStep(previous, drug, item);
-      const from = isStep ? previous.until : toMs(start);
-      const until = Math.min(from + (Number(item.duration_days) || 1) * DAY, stoppedAt);
-      const dailyMg = drugs.length === 1 ? dailyMgOf(item) : null;
-      exposures.push({ drug, item, from, until, dailyMg, providerId: prescription.provider_id });
-    }
-  }
-  return exposures;
+  return scheduleOf(prescription.items).map(({ item, startDay, endDay, isGuess }) => ({
+    item,
+    prescription,
+    drugs: drugsNamedIn(item.name),
+    from: start + startDay * DAY,
+    earliestFrom: isGuess ? start : start + startDay * DAY,
+    until: Math.min(start + endDay * DAY, stoppedAt),
+  }));
 }
+
+/** One exposure for each known drug of each period. */
+export const exposuresOf = periods =>
+  periods.flatMap(({ drugs, item, from, earliestFrom, until }) => {
+    // In a line of several drugs, the dose could be that of any.
+    const dailyMg = drugs.length === 1 ? dailyMgOf(item) : null;
+    return drugs.map(drug => ({ drug, item, from, earliestFrom, until, dailyMg }));
+  });
 
 export const overlap = (one, other) => one.from < other.until && other.from < one.until;
 
-export const totalMg = exposures =>
+const totalMg = exposures =>
   Number(exposures.reduce((sum, { dailyMg }) => sum + (dailyMg ?? 0), 0).toFixed(4));
 
-/** The highest daily total on any day from `since`. A total only rises when an exposure starts. */
-export function peakMg(exposures, since) {
-  const totalAt = at => totalMg(exposures.filter(({ from, until }) => from <= at && at < until));
-  return Math.max(...exposures.map(({ from }) => totalAt(Math.max(from, since))));
+/** The highest daily total on a day when one of `lines` is taken. A total only rises when an exposure starts. */
+export function peakMg(lines, others) {
+  const all = [...lines, ...others];
+  const takenAt = (exposures, at) => exposures.filter(({ from, until }) => from <= at && at < until);
+  const starts = all.map(({ from }) => from).filter(at => takenAt(lines, at).length > 0);
+  return Math.max(...starts.map(at => totalMg(takenAt(all, at))));
 }

@@ -1,10 +1,10 @@
 // Finds drugs in the model-compiled table, which no clinician has reviewed.
 import { searchKey } from '../text.js';
 import { OTHER_DRUGS, PSYCHIATRIC_DRUGS } from './formulary-table.js';
-import { isOneTypoFrom, spellingKey, wordsIn } from './spelling.js';
+import { isOneTypoFrom, mayMean, phrasesIn, spellingKey, wordsIn } from './spelling.js';
 
 function readDrug(row, psychiatric) {
-  const [tallMan, arabic, brands, classes, form, strengths, maximum, washout] = row.split(' | ');
+  const [tallMan, arabic, brands, classes, forms, strengths, maximum, washout] = row.split(' | ');
   const id = tallMan.toLowerCase();
   return {
     id,
@@ -15,8 +15,9 @@ function readDrug(row, psychiatric) {
     classes: [id, ...classes.split(' ')],
     controlled: classes.includes('controlled'),
     psychiatric,
-    form,
-    strengthsMg: strengths.split(' ').map(Number),
+    form: forms.split(' ')[0],
+    forms: forms.split(' '),
+    strengthsMg: strengths === '-' ? [] : strengths.split(' ').map(Number),
     maxDailyMg: maximum === '-' ? null : Number(maximum),
     washoutDays: washout ? Number(washout) : null,
   };
@@ -24,35 +25,59 @@ function readDrug(row, psychiatric) {
 
 const rowsOf = table => table.trim().split('\n');
 
+/** Each drug is `{id, tallMan, name: {en, ar}, brands, classes, controlled, form, forms, strengthsMg, maxDailyMg}`. */
 export const FORMULARY = [
   ...rowsOf(PSYCHIATRIC_DRUGS).map(row => readDrug(row, true)),
   ...rowsOf(OTHER_DRUGS).map(row => readDrug(row, false)),
 ];
 
 const SPELLINGS = FORMULARY.flatMap(drug =>
-  [drug.id, drug.name.ar, ...drug.brands].map(name => ({ drug, key: spellingKey(name) })),
+  [drug.name.en, drug.name.ar, ...drug.brands].map(name => ({
+    drug,
+    name,
+    plain: searchKey(name),
+    key: spellingKey(name),
+  })),
 );
 
 const drugsOf = spellings => [...new Set(spellings.map(({ drug }) => drug))];
 
+// Most lines hold a name exactly as it was picked, which needs no reading.
+const DRUGS_BY_NAME = new Map(SPELLINGS.map(({ name, drug }) => [name, drug]));
+const DRUGS_BY_KEY = new Map(SPELLINGS.map(({ key, drug }) => [key, drug]));
+
 /** The drugs that a line names. It never guesses at a typo: checking the wrong drug is worse than saying so. */
 export function drugsNamedIn(text) {
-  const words = new Set([spellingKey(text), ...wordsIn(text)]);
-  return drugsOf(SPELLINGS.filter(({ key }) => words.has(key)));
+  if (DRUGS_BY_NAME.has(text)) return [DRUGS_BY_NAME.get(text)];
+  const keys = [...wordsIn(text), ...phrasesIn(text)];
+  return [...new Set(keys.flatMap(key => DRUGS_BY_KEY.get(key) ?? []))];
 }
+
+/** The generic names that a line does not spell out in Latin letters, as with a brand. Otherwise null. */
+export const genericsBehind = name =>
+  drugsNamedIn(name)
+    .filter(drug => !name.toLowerCase().includes(drug.id))
+    .map(drug => drug.name.en)
+    .join(' + ') || null;
+
+/** As in `Lustral (Sertraline)`. */
+export const withGenerics = (name, generics) => (generics ? `${name} (${generics})` : name);
 
 /** The drugs that a note may mean, for allergies, where a miss is worse than a wrong guess. */
 export function drugsSuggestedBy(text) {
-  const longWords = wordsIn(text).filter(word => word.length >= 7);
-  const near = SPELLINGS.filter(({ key }) => longWords.some(word => isOneTypoFrom(word, key)));
+  const unknown = wordsIn(text).filter(word => !DRUGS_BY_KEY.has(word));
+  const near = SPELLINGS.filter(({ key }) => unknown.some(word => mayMean(word, key)));
   return [...new Set([...drugsNamedIn(text), ...drugsOf(near)])];
 }
 
-/** Names that start as typed, in either script, or failing that names one typo away. */
+/** Names that start as typed, then those that sound so, in either script; or failing both, names one typo away. */
 export function searchFormulary(typed, limit = 5) {
-  if (searchKey(typed).length < 2) return [];
-  const query = spellingKey(typed);
-  const starting = SPELLINGS.filter(({ key }) => key.startsWith(query));
+  const [plainQuery, query] = [searchKey(typed), spellingKey(typed)];
+  if (plainQuery.length < 2 || !query) return [];
+  const starting = [
+    ...SPELLINGS.filter(({ plain }) => plain.startsWith(plainQuery)),
+    ...SPELLINGS.filter(({ key }) => key.startsWith(query)),
+  ];
   if (starting.length > 0 || query.length < 4) return drugsOf(starting).slice(0, limit);
 
   const startsNearly = key =>

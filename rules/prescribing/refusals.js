@@ -22,6 +22,18 @@ export const prescribingRefusals = defineRefusals({
     en: 'A serious warning has no reason yet. Review the warnings and give a reason for each.',
     ar: 'يوجد تحذير خطير دون سبب. راجع التحذيرات واكتب سببًا لكل منها.',
   },
+  renews_and_replaces: {
+    en: 'A prescription can renew another or replace it, but not both.',
+    ar: 'يمكن للوصفة أن تجدّد وصفة أخرى أو تستبدلها، لا الأمرين معًا.',
+  },
+  original_not_signed: {
+    en: 'Only a prescription that was signed for this patient can be renewed or replaced.',
+    ar: 'لا تُجدَّد ولا تُستبدل إلا وصفة موقّعة لهذا المريض.',
+  },
+  already_replaced: wrongState(
+    'The original has already been replaced by another prescription. Discard this draft.',
+    'استُبدلت الوصفة الأصلية بوصفة أخرى بالفعل. احذف هذه المسودة.',
+  ),
   stale_revision: wrongState(
     'This draft has changed since you opened it. Review the latest version.',
     'تغيّرت هذه المسودة منذ فتحتها. راجع أحدث نسخة.',

@@ -2,9 +2,10 @@
 import { z } from 'zod';
 import { choice, id, optionalText, orNull, pageQuery, password, text, whole } from '../fields.js';
 import { withoutDirectionControls } from '../text.js';
-import { because } from '../validation.js';
+import { because, fieldRefusals } from '../validation.js';
 import { normaliseDose, readDose } from './dose.js';
-import { FORMS, FREQUENCIES, PRESCRIPTION_STATUSES } from './vocabulary.js';
+import { prescribingRefusals } from './refusals.js';
+import { FORMS, FREQUENCIES, PRESCRIPTION_STATUSES, ROUTES, usualRouteOf } from './vocabulary.js';
 
 export const MAX_ITEMS = 20;
 export const MAX_LENGTHS = { diagnosis: 1000, name: 120, dose: 40, instructions: 500, reason: 500 };
@@ -27,17 +28,26 @@ function refuseUnreadableDose(typed, context) {
   if (refusal) context.addIssue(because(refusal));
 }
 
+/** An unfinished dose may wait in a draft. One that reads two ways is never stored. */
+function refuseAmbiguousDose({ dose }, context) {
+  const { refusal } = readDose(dose);
+  if (refusal?.code === 'dose_ambiguous') context.addIssue(because(refusal, ['dose']));
+}
+
 export const draftItem = z.object({
   name: draftText('name'),
   dose: draftText('dose').transform(normaliseDose),
   form: orNull(form),
+  route: orNull(choice(Object.keys(ROUTES))),
   frequency: orNull(frequency),
+  max_per_day: orNull(whole(1, 24)),
+  follows_previous: orNull(z.boolean()),
   duration_days: orNull(durationDays),
   quantity: orNull(quantity),
   instructions: draftText('instructions'),
 });
 
-export const completeItem = draftItem.extend({
+const completeItem = draftItem.extend({
   name: requiredText('name'),
   dose: requiredText('dose').superRefine(refuseUnreadableDose).transform(normaliseDose),
   form,
@@ -46,12 +56,28 @@ export const completeItem = draftItem.extend({
   quantity,
 });
 
-const draftContent = z.object({
-  diagnosis: draftText('diagnosis'),
-  items: z.array(draftItem).max(MAX_ITEMS),
+/** Fills in what the form implies, and drops what means nothing on this line. */
+const settled = (item, position) => ({
+  ...item,
+  route: item.route ?? usualRouteOf(item.form),
+  max_per_day: item.frequency === 'as_needed' ? item.max_per_day : null,
+  follows_previous: position > 0 && item.follows_previous,
 });
 
-export const draftRequest = draftContent.extend({ id: id.optional(), patient_id: id });
+const draftContent = z.object({
+  diagnosis: draftText('diagnosis'),
+  items: z
+    .array(draftItem.superRefine(refuseAmbiguousDose))
+    .max(MAX_ITEMS)
+    .transform(items => items.map(settled)),
+});
+
+export const draftRequest = draftContent
+  .extend({ id: id.optional(), patient_id: id, renews_id: orNull(id), replaces_id: orNull(id) })
+  .refine(
+    draft => !(draft.renews_id && draft.replaces_id),
+    because(prescribingRefusals.renews_and_replaces(), ['replaces_id']),
+  );
 
 /** Replaces the whole content. `revision` is the one that the edit started from. */
 export const draftChange = draftContent.extend({ revision });
@@ -59,6 +85,17 @@ export const draftChange = draftContent.extend({ revision });
 export const completePrescription = z.object({
   diagnosis: requiredText('diagnosis'),
   items: z.array(completeItem).min(1).max(MAX_ITEMS),
+});
+
+function requireRouteAndLimit(item, context) {
+  const ask = field => !item[field] && context.addIssue(because(fieldRefusals.required(), [field]));
+  ask('route');
+  if (item.frequency === 'as_needed') ask('max_per_day');
+}
+
+/** What our own editor asks for. Other clients may leave out the route and the as-needed limit. */
+export const fullPrescription = completePrescription.extend({
+  items: z.array(completeItem.superRefine(requireRouteAndLimit)).min(1).max(MAX_ITEMS),
 });
 
 export const warningAnswer = z.object({ warning_id: text(200), reason: requiredText('reason') });

@@ -5,7 +5,7 @@ import { date, time } from '../fields.js';
 import { parseAmount } from '../money/typed-amounts.js';
 import { because } from '../validation.js';
 import { scheduleRefusals } from './refusals.js';
-import { blockRequest, MAX_PRICE_MINOR, ruleRequest } from './schemas.js';
+import { blockRequest, MAX_PRICE_MINOR, ruleRequest, whenWellFormed } from './schemas.js';
 
 // A time picker cannot show 24:00.
 const asEndTime = picked => (picked === '00:00' ? '24:00' : picked);
@@ -26,13 +26,29 @@ export const ruleForm = z.preprocess(
   ruleRequest.safeExtend({ price_minor: readPrice }),
 );
 
+// Whole days hide the time fields, so nothing left in them may count.
+const withBlockTimes = form =>
+  form.all_day
+    ? { ...form, start_time: '00:00', end_time: '24:00' }
+    : { ...form, end_time: asEndTime(form.end_time) };
+
+const blockFields = z
+  .looseObject({ starts_at: date, ends_at: date, start_time: time, end_time: time })
+  .refine(
+    form => form.starts_at !== form.ends_at || form.start_time < form.end_time,
+    whenWellFormed(scheduleRefusals.end_before_start(), 'end_time'),
+  );
+
 /** `starts_at` and `ends_at` hold dates here, so that the request's refusals land beside them. */
 export const blockForm = zone =>
   z
-    .looseObject({ starts_at: date, ends_at: date, all_day: z.boolean(), start_time: time, end_time: time })
+    .preprocess(withBlockTimes, blockFields)
     .transform(form => {
-      const [start, end] = form.all_day ? ['00:00', '24:00'] : [form.start_time, asEndTime(form.end_time)];
       const at = (day, clock) => moment.tz(`${day}T${clock}`, zone).toISOString();
-      return { ...form, starts_at: at(form.starts_at, start), ends_at: at(form.ends_at, end) };
+      return {
+        ...form,
+        starts_at: at(form.starts_at, form.start_time),
+        ends_at: at(form.ends_at, form.end_time),
+      };
     })
     .pipe(blockRequest);

@@ -10,7 +10,7 @@ export const MAX_PRICE_MINOR = 2_000_000_000;
 const MAX_SLOT_RANGE_DAYS = 62;
 
 const wellFormed = ({ issues }) => issues.length === 0;
-const whenWellFormed = (refusal, field) => ({ ...because(refusal, [field]), when: wellFormed });
+export const whenWellFormed = (refusal, field) => ({ ...because(refusal, [field]), when: wellFormed });
 
 export const ruleRequest = z
   .object({

@@ -3,6 +3,7 @@ import { SECOND } from '../time.js';
 
 export const CALL_ROLES = ['provider', 'patient'];
 export const HEARTBEAT_INTERVAL = 15 * SECOND;
+export const RETRY_CALL_FOR = 60 * SECOND;
 const SILENCE_LIMIT = 3 * HEARTBEAT_INTERVAL;
 
 /** A side whose server stopped vouching for it has left, though nobody recorded it. */

@@ -5,11 +5,12 @@ import { sessionRefusals } from './refusals.js';
 export const SESSION_STATUSES = ['booked', 'in_progress', 'completed', 'cancelled', 'no_show'];
 export const PAYMENT_STATUSES = ['unpaid', 'paid', 'refunded'];
 export const SECONDS_TO_COMPLETE = 5 * 60;
+export const JOIN_OPENS_BEFORE = 10 * MINUTE;
 export const JOIN_CLOSES_AFTER = 30 * MINUTE;
 
-export const joinOpensAt = session => toMs(session.starts_at) - 10 * MINUTE;
+export const joinOpensAt = session => toMs(session.starts_at) - JOIN_OPENS_BEFORE;
 export const joinClosesAt = session => toMs(session.ends_at) + JOIN_CLOSES_AFTER;
-export const noShowOpensAt = session => toMs(session.starts_at) + 15 * MINUTE;
+const noShowOpensAt = session => toMs(session.starts_at) + 15 * MINUTE;
 
 export const isUnfinished = session => session.status === 'booked' || session.status === 'in_progress';
 

@@ -29,6 +29,10 @@ export const sessionRefusals = defineRefusals({
     en: 'This call link is not valid any more.',
     ar: 'لم يعد رابط المكالمة صالحًا.',
   },
+  capture_failed: wrongState(
+    'The camera or microphone did not start. Close other apps that use them, and join again.',
+    'تعذّر تشغيل الكاميرا أو الميكروفون. أغلق التطبيقات الأخرى التي تستخدمهما وانضم مجددًا.',
+  ),
   not_in_call: wrongState('Join the call first.', 'انضم إلى المكالمة أولًا.'),
   joined_elsewhere: wrongState(
     'This call was joined from another device.',

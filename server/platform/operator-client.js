@@ -4,19 +4,23 @@ import { StartError } from './start-error.js';
 
 async function request(path, { headers, ...options } = {}) {
   const { env } = process;
-  const address = env.PUBLIC_URL || `http://127.0.0.1:${env.PORT || 4000}`;
+  const address = env.PUBLIC_URL || `${env.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${env.PORT || 4000}`;
   const key = env.OPERATOR_KEY || storedDemoKeys(dataDirOf(env)).OPERATOR_KEY;
   if (!key) throw new StartError('Set OPERATOR_KEY to the key that the server was started with.');
 
   const response = await fetch(new URL(`/operator${path}`, address), {
     ...options,
     headers: { authorization: `Bearer ${key}`, ...headers },
-  }).catch(() => {
-    throw new StartError(`No server answers at ${address}. Start it, or set PUBLIC_URL.`);
+  }).catch(({ cause }) => {
+    const why = cause?.code ? ` (${cause.code})` : '';
+    throw new StartError(`No server answers at ${address}${why}. Start it, or set PUBLIC_URL.`);
   });
   if (response.ok) return response;
+  if (response.status === 401) throw new StartError(`The server at ${address} has another OPERATOR_KEY.`);
 
-  const { error } = await response.json();
+  // A proxy in front of the server answers in its own way.
+  const { error } = await response.json().catch(() => ({}));
+  if (!error?.message) throw new StartError(`${address} answered with status ${response.status}.`);
   const fields = Object.entries(error.fields ?? {}).map(([name, message]) => `\n  ${name}: ${message}`);
   throw new StartError(error.message + fields.join(''));
 }

@@ -14,6 +14,8 @@
       <p>This page plays the world outside the provider's app. Everyone in it is invented.</p>
       <nav>
         <a href="/app/" target="_blank">Open the app</a>
+        <a href="/demo/call.html" target="_blank">Call as a patient</a>
+        <a href="/demo/chat.html" target="_blank">Chat as a patient</a>
         <a href="/demo/licence" download="sample-licence.pdf">Sample licence PDF</a>
       </nav>
     </header>
@@ -61,6 +63,11 @@
         <h2>Acceptance checks</h2>
         <p>Each button makes new accounts at the check's starting point.</p>
         <div class="row"></div>
+        <div role="status"></div>
+      </section>
+      <section id="deletions">
+        <h2>Deletion requests</h2>
+        <button>List the requests</button>
         <div role="status"></div>
       </section>
       <section id="mail">

@@ -32,7 +32,7 @@ export function addAccountCommands(program) {
   const providers = program.command('providers').description('look after accounts');
   providers
     .command('list')
-    .description('list every account')
+    .description('list every open account')
     .action(async () => console.table(await operator.list('/providers'), SHOWN));
   providers
     .command('reset-code <email>')

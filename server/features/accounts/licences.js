@@ -1,5 +1,6 @@
 // Name, specialty and licence change only through a submission that a reviewer approves.
 import { randomUUID } from 'node:crypto';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
 import { transact } from '#platform/database/transact.js';
@@ -8,8 +9,9 @@ import { hasExpired, hasPractice } from '#rules/accounts/licence.js';
 import { accountRefusals } from '#rules/accounts/refusals.js';
 import { endOfDate } from '#rules/time.js';
 import { fieldRefusals } from '#rules/validation.js';
-import { announceAccountChange } from './identify.js';
-import { lockProvider, readAccount } from './providers.js';
+import { announceAccountChange } from './sign-in-cache.js';
+import { lockOpenAccount, lockProvider, readAccount } from './providers.js';
+import { announceToReviewers } from './reviewers.js';
 
 const REVIEWED_FIELDS = [
   'full_name',
@@ -47,7 +49,7 @@ function refuseIfExpired({ clock }, details, { timezone }) {
 /** A provider with a practice keeps their approved details and status while a renewal waits. */
 export const submitLicence = (context, providerId, request) =>
   transact(context, async tx => {
-    const provider = await lockProvider(tx, providerId);
+    const provider = await lockOpenAccount(tx, providerId);
     const details = reviewedFieldsOf({ ...provider, ...request });
     if (!details.specialty) throw fieldRefusals.required().at('specialty');
     refuseIfExpired(tx, details, provider);
@@ -73,10 +75,19 @@ export const submitLicence = (context, providerId, request) =>
       await updateProvider(tx, providerId, columnsFor(details, provider, 'pending_review'));
     await audit(tx, 'licence.submitted', providerId);
     announceAccountChange(tx, providerId);
+    await announceToReviewers(tx, 'review');
     return readAccount(tx, providerId);
   });
 
-/** Oldest first. An item's `id` is the provider's, as the approve and reject routes take it. */
+const detailsOnFile = ({ ref }) =>
+  jsonBuildObject(Object.fromEntries(REVIEWED_FIELDS.map(field => [field, ref(`providers.${field}`)]))).as(
+    'on_file',
+  );
+
+/**
+ * Oldest first. An item's `id` is the provider's, as the approve and reject routes take it.
+ * `on_file` holds the details that a renewal would replace.
+ */
 export const listLicenceQueue = ({ db, provider: reviewer }, page) =>
   readPage(
     db
@@ -91,6 +102,7 @@ export const listLicenceQueue = ({ db, provider: reviewer }, page) =>
         'submitted_at',
       ])
       .select(REVIEWED_FIELDS.map(field => `submissions.${field}`))
+      .select(detailsOnFile)
       .where('submissions.status', '=', 'pending')
       .where('closed_at', 'is', null)
       .where('provider_id', '<>', reviewer.id),
@@ -117,6 +129,7 @@ const decide = (context, providerId, { submissionId, verdict, reason = null }, a
     await apply(tx, provider, submission);
     await audit(tx, `licence.${verdict}`, providerId, { submission_id: submission.id });
     announceAccountChange(tx, providerId);
+    await announceToReviewers(tx, 'review');
     return readAccount(tx, providerId);
   });
 

@@ -1,15 +1,17 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import { audit } from '#platform/audit.js';
 import { transact } from '#platform/database/transact.js';
 import { accountRefusals } from '#rules/accounts/refusals.js';
 import { MINUTE } from '#rules/time.js';
 import { confirmPassword, forgetFailures, hashPassword } from './passwords.js';
-import { findOpenAccount } from './providers.js';
+import { findOpenAccount, lockOpenAccount } from './providers.js';
 import { endSignIns } from './sign-ins.js';
 
 const CODE_DIGITS = 10;
 const CODE_LIFETIME = 15 * MINUTE;
 const CODE_ATTEMPTS = 5;
+const RESET_REPLY_MS = 300;
 
 const RESET_MAIL = {
   en: code => ({
@@ -25,6 +27,7 @@ const RESET_MAIL = {
 /** Replaces any earlier code of the account. */
 export const issueResetCode = (context, providerId) =>
   transact(context, async tx => {
+    await lockOpenAccount(tx, providerId);
     const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
     const fresh = {
       code_fingerprint: tx.vault.fingerprint(code),
@@ -40,13 +43,17 @@ export const issueResetCode = (context, providerId) =>
     return { code, expires_at: fresh.expires_at };
   });
 
-export async function mailResetCode(context, email) {
+async function mailCodeIfKnown(context, email) {
   const account = await findOpenAccount(context, email);
   // Without mail, a new code would only void the one that the operator issued.
   if (!account || !context.mailer.delivers) return;
   const { code } = await issueResetCode(context, account.id);
   context.mailer.send({ to: account.email, ...RESET_MAIL[account.language](code) });
 }
+
+/** Takes as long for an unknown address as for a known one, so that timing does not tell them apart. */
+export const mailResetCode = (context, email) =>
+  Promise.all([mailCodeIfKnown(context, email), pause(RESET_REPLY_MS)]);
 
 async function replacePassword(tx, account, passwordHash, keptSignInId) {
   await tx.db
@@ -65,6 +72,8 @@ export async function resetPassword(context, { email, code, password }) {
   // A wrong code must still commit its attempt, so the refusal is thrown outside.
   const accepted = await transact(context, async tx => {
     const account = await findOpenAccount(tx, email);
+    // Taken before the code's own lock, as in issuing one, or the two could deadlock.
+    if (account) await lockOpenAccount(tx, account.id);
     const issued = await tx.db
       .updateTable('reset_codes')
       .set(column => ({ attempts: column('attempts', '+', 1) }))

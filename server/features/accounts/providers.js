@@ -1,6 +1,7 @@
 import { readPage } from '#platform/database/paging.js';
 import { oneOrNotFound } from '#platform/database/rows.js';
 import { statusAt } from '#rules/accounts/licence.js';
+import { generalRefusals } from '#rules/general-refusals.js';
 
 /** Every column but the password's hash. */
 export const PROVIDER_COLUMNS = [
@@ -35,26 +36,28 @@ export const readProvider = async ({ db, clock }, providerId) =>
 export const lockProvider = async ({ db, clock }, providerId) =>
   asOfNow(await oneOrNotFound(byId(db, providerId).forNoKeyUpdate()), clock.now());
 
+/** Like `lockProvider`, but an account that a deletion request has closed is a 404. */
+export async function lockOpenAccount(tx, providerId) {
+  const provider = await lockProvider(tx, providerId);
+  if (provider.closed_at) throw generalRefusals.not_found();
+  return provider;
+}
+
+const selectOpenAccounts = db => selectProviders(db).where('closed_at', 'is', null);
+
 export const findOpenAccount = ({ db }, email) =>
-  selectProviders(db)
-    .select('password_hash')
-    .where('email', '=', email)
-    .where('closed_at', 'is', null)
-    .executeTakeFirst();
+  selectOpenAccounts(db).select('password_hash').where('email', '=', email).executeTakeFirst();
 
 /** The team: approved clinicians whose licence is valid now. */
 export const selectPractising = ({ db, clock }) =>
-  selectProviders(db)
-    .where('status', '=', 'approved')
-    .where('licence_ends_at', '>', clock.now())
-    .where('closed_at', 'is', null);
+  selectOpenAccounts(db).where('status', '=', 'approved').where('licence_ends_at', '>', clock.now());
 
 const BY_NAME = { by: ['full_name', 'id'] };
 
 export const listPractising = (context, page) => readPage(selectPractising(context), page, BY_NAME);
 
-export async function listAllProviders({ db, clock }, page) {
-  const list = await readPage(selectProviders(db), page, BY_NAME);
+export async function listOpenAccounts({ db, clock }, page) {
+  const list = await readPage(selectOpenAccounts(db), page, BY_NAME);
   return { ...list, items: list.items.map(provider => asOfNow(provider, clock.now())) };
 }
 

@@ -1,29 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import { audit } from '#platform/audit.js';
+import { findRepeat } from '#platform/database/rows.js';
 import { transact } from '#platform/database/transact.js';
 import { accountRefusals } from '#rules/accounts/refusals.js';
+import { generalRefusals } from '#rules/general-refusals.js';
 import { endOfDate } from '#rules/time.js';
-import { announceAccountChange } from './identify.js';
+import { announceAccountChange } from './sign-in-cache.js';
 import { submitLicence } from './licences.js';
-import { hashPassword } from './passwords.js';
-import { lockProvider, readAccount } from './providers.js';
-import { openSignIn } from './sign-ins.js';
+import { checkPassword, hashPassword } from './passwords.js';
+import { lockOpenAccount, readAccount } from './providers.js';
+import { openSignIn, signIn } from './sign-ins.js';
 
-async function insertAccount(tx, columns) {
-  const { id } = await tx.db
+/** Gives the new account's id, or nothing if the id or the email is taken. */
+async function insertAccount(tx, { id = randomUUID(), ...columns }) {
+  const account = await tx.db
     .insertInto('providers')
-    .values({ id: randomUUID(), created_at: tx.clock.now(), ...columns })
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .values({ id, created_at: tx.clock.now(), ...columns })
+    .onConflict(conflict => conflict.doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(() => accountRefusals.email_taken().at('email'));
-  await audit(tx, 'account.created', id);
-  return id;
+    .executeTakeFirst();
+  if (account) await audit(tx, 'account.created', id);
+  return account?.id;
 }
 
-export async function signUp(context, { email, password, timezone, language, ...licence }) {
+/** Passes only for a repeat of the request that made the account, password included. */
+async function requireRepeat(context, { password, ...content }) {
+  if (!(await findRepeat(context, 'providers', content))) throw accountRefusals.email_taken().at('email');
+  if (!(await checkPassword(context, content.email, password))) throw generalRefusals.id_reused();
+}
+
+export async function signUp(context, request) {
+  const { id, email, password, timezone, language, ...licence } = request;
   const passwordHash = await hashPassword(password);
-  return transact(context, async tx => {
+  const credentials = await transact(context, async tx => {
     const providerId = await insertAccount(tx, {
+      id,
       full_name: licence.full_name,
       email,
       password_hash: passwordHash,
@@ -31,27 +42,34 @@ export async function signUp(context, { email, password, timezone, language, ...
       timezone,
       language,
     });
+    if (!providerId) return null;
     await submitLicence(tx, providerId, licence);
     return openSignIn(tx, providerId);
   });
+  if (credentials) return credentials;
+  await requireRepeat(context, request);
+  return signIn(context, request);
 }
 
 /** Staff who review, and hold no licence of their own. */
-export async function createReviewer(context, { password, ...person }) {
+export async function createReviewer(context, request) {
+  const { password, ...person } = request;
   const columns = {
     ...person,
     password_hash: await hashPassword(password),
     status: 'approved',
     is_reviewer: true,
+    language: 'en',
+    timezone: 'UTC',
   };
-  return transact(context, async tx =>
-    readAccount(tx, await insertAccount(tx, { ...columns, language: 'en', timezone: 'UTC' })),
-  );
+  const newId = await transact(context, tx => insertAccount(tx, columns));
+  if (!newId) await requireRepeat(context, request);
+  return readAccount(context, newId ?? request.id);
 }
 
 const changeAccount = (context, providerId, action, columnsFor) =>
   transact(context, async tx => {
-    const columns = columnsFor(await lockProvider(tx, providerId));
+    const columns = columnsFor(await lockOpenAccount(tx, providerId));
     await tx.db.updateTable('providers').set(columns).where('id', '=', providerId).execute();
     await audit(tx, action, providerId);
     announceAccountChange(tx, providerId);

@@ -58,6 +58,7 @@ export const queuedLicenceReply = z.object({
   provider_id: uuid,
   submission_id: uuid,
   ...reviewedFields,
+  on_file: z.object(reviewedFields),
   email: string,
   status,
   submitted_at: instant,

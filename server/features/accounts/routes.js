@@ -5,7 +5,7 @@ import * as schemas from '#rules/accounts/schemas.js';
 import { pageQuery } from '#rules/fields.js';
 import { approveLicence, listLicenceQueue, rejectLicence, submitLicence } from './licences.js';
 import { changePassword, issueResetCode, mailResetCode, resetPassword } from './password-changes.js';
-import { listAllProviders, listPractising, readAccount, readProvider } from './providers.js';
+import { listOpenAccounts, listPractising, readAccount } from './providers.js';
 import { changeProfile, createReviewer, setReviewerFlag, signUp } from './registration.js';
 import {
   accountReply,
@@ -39,12 +39,12 @@ const signInRoutes = [
       body: schemas.refreshRequest,
       reply: credentialsReply,
     },
-    (context, { body }) => renewSignIn(context, body.refresh_token),
+    (context, { body }) => renewSignIn(context, body),
   ),
   post(
     '/auth/logout',
     { access: 'public', summary: 'End this sign-in', body: schemas.refreshRequest.partial(), reply: done },
-    (context, { body }) => signOut(context, body.refresh_token).then(() => DONE),
+    (context, { body }) => signOut(context, body).then(() => DONE),
   ),
   post(
     '/auth/reset',
@@ -149,8 +149,8 @@ const operatorRoutes = [
   ),
   get(
     '/operator/providers',
-    { access: 'operator', summary: 'Every account', query: pageQuery, reply: listOf(providerReply) },
-    (context, { query }) => listAllProviders(context, query),
+    { access: 'operator', summary: 'Every open account', query: pageQuery, reply: listOf(providerReply) },
+    (context, { query }) => listOpenAccounts(context, query),
   ),
   post(
     '/operator/providers/:id/reviewer',
@@ -165,7 +165,7 @@ const operatorRoutes = [
   post(
     '/operator/providers/:id/reset-code',
     { access: 'operator', summary: 'Issue a password reset code', reply: resetCodeReply },
-    async (context, { params }) => issueResetCode(context, (await readProvider(context, params.id)).id),
+    (context, { params }) => issueResetCode(context, params.id),
   ),
 ];
 

@@ -37,6 +37,12 @@ function signal({ bus, seatsHere }, { data }, connection) {
 export const frames = {
   'call.join': { access: 'public', schema: z.object({ token: z.string().max(1000) }), handle: join },
   'call.signal': { access: 'public', schema: z.object({ data: z.json() }), handle: signal },
+  // An app cannot see the WebSocket's own pings, so it asks for a sign of life.
+  'call.ping': {
+    access: 'public',
+    schema: z.object({}),
+    handle: (context, frame, connection) => connection.send({ type: 'call.pong' }),
+  },
   'call.leave': {
     access: 'public',
     schema: z.object({}),

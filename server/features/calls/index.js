@@ -5,15 +5,21 @@ import { HEARTBEAT_INTERVAL } from '#rules/sessions/call-time.js';
 import { frames } from './frames.js';
 import { confirmPresence } from './presence.js';
 import { issueRoomToken } from './room-tokens.js';
+import { settings } from './turn.js';
 
 const iceServer = z.object({
   urls: z.array(string),
-  username: string.optional(),
-  credential: string.optional(),
+  username: string,
+  credential: string,
 });
 const roomToken = {
   summary: 'A token for the call, while Join is open',
-  reply: z.object({ token: string, room: string, ice_servers: z.array(iceServer) }),
+  reply: z.object({
+    token: string,
+    room: string,
+    ice_servers: z.array(iceServer),
+    ice_transport_policy: z.enum(['all', 'relay']),
+  }),
 };
 const issueFor =
   role =>
@@ -31,6 +37,7 @@ function start(context) {
 
 export const calls = {
   name: 'calls',
+  settings,
   start,
   frames,
   routes: [

@@ -5,10 +5,11 @@ import { joinClosesAt, whyNotJoin } from '#rules/sessions/moves.js';
 import { sessionRefusals } from '#rules/sessions/refusals.js';
 import { readProvider } from '../accounts/providers.js';
 import { readSession } from '../sessions/queries.js';
+import { iceFor } from './turn.js';
 
 const ROOM_AUDIENCE = 'room';
 
-/** The token lasts as long as Join is open, so that a call outlives an access token. */
+/** The token and TURN credentials last as long as Join is open, so that a call outlives an access token. */
 export async function issueRoomToken(context, sessionId, role) {
   const session = await readSession(context, sessionId);
   const refusal = whyNotJoin(session, context.clock.now());
@@ -17,7 +18,7 @@ export async function issueRoomToken(context, sessionId, role) {
   return {
     token: await signToken(context, ROOM_AUDIENCE, claims, joinClosesAt(session)),
     room: session.call_room_name,
-    ice_servers: [],
+    ...iceFor(context, `${session.call_room_name}-${role}`, joinClosesAt(session)),
   };
 }
 

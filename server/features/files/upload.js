@@ -6,10 +6,10 @@ import { DAY } from '#rules/time.js';
 
 const UPLOADERS = { licence: 'public', attachment: ['practice', 'patient_service'], bank_letter: 'practice' };
 
+const tooLarge = () => fileRefusals.file_too_large().at('file');
+
 function refuseBrokenForm(error) {
-  throw error.code === 'FST_REQ_FILE_TOO_LARGE'
-    ? fileRefusals.file_too_large().at('file')
-    : fileRefusals.upload_incomplete();
+  throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : fileRefusals.upload_incomplete();
 }
 
 export async function receiveUpload(context, request) {
@@ -19,6 +19,8 @@ export async function receiveUpload(context, request) {
   requireAccess(UPLOADERS[purpose], context.caller);
 
   const bytes = await part.toBuffer().catch(refuseBrokenForm);
+  // `toBuffer` misses the cut when a chunk ends exactly at the limit.
+  if (part.file.truncated) throw tooLarge();
   const contentType = (await fileTypeFromBuffer(bytes))?.mime;
   if (!FILE_TYPES.includes(contentType)) throw fileRefusals.file_type_unsupported().at('file');
 

@@ -1,5 +1,6 @@
 import { confirmPassword } from '#features/accounts/passwords.js';
 import { lockProvider } from '#features/accounts/providers.js';
+import { announceToReviewers } from '#features/accounts/reviewers.js';
 import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
 import { findRepeat, insertOnce, oneOrNotFound } from '#platform/database/rows.js';
@@ -57,6 +58,7 @@ export async function addBankAccount(context, request) {
     });
     await audit(tx, 'bank_account.added', row.id);
     announceChange(tx, provider.id, 'bank-accounts');
+    await announceToReviewers(tx, 'review');
     return masked(tx, row);
   });
 }
@@ -91,6 +93,7 @@ const review = (context, accountId, verdict) =>
     await tx.db.updateTable('bank_accounts').set(columns).where('id', '=', accountId).execute();
     await audit(tx, `bank_account.${verdict.status}`, accountId);
     announceChange(tx, owner.id, 'bank-accounts');
+    await announceToReviewers(tx, 'review');
     return masked(tx, { ...account, ...columns });
   });
 

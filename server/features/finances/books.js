@@ -39,6 +39,20 @@ const COMPARISONS = [
         ('provider', case when earned then amount_minor - commission else 0 end),
         ('commission', case when earned then commission else 0 end)
     ) as expected (account, recorded)`,
+  sql`
+    select concat('standing payment of session ', sessions.id) as subject,
+      case payment_status when 'paid' then price_minor else 0 end as recorded, (
+        select coalesce(sum(case event when 'payment_received' then amount_minor else -amount_minor end), 0)
+        from journal where session_id = sessions.id and event in ('payment_received', 'refund_owed')
+      ) as journal
+    from sessions`,
+  sql`
+    select concat('posting ', id, ', which has no payment or payout,') as subject, 0 as recorded,
+      amount_minor as journal
+    from journal
+    where event <> 'debt_written_off'
+      and not exists (select from payments where id = subject_id)
+      and not exists (select from payouts where id = subject_id)`,
 ];
 
 /** Recomputes the totals, payouts and payments from the journal, and names each difference. */

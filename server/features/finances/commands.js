@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { operator } from '#platform/operator-client.js';
 import { StartError } from '#platform/start-error.js';
-import { toDecimal } from '#rules/money/amounts.js';
+import { displayAmount, toDecimal } from '#rules/money/amounts.js';
+import { parseAmount } from '#rules/money/typed-amounts.js';
 
 const SHOWN = ['id', 'holder_name', 'iban', 'amount', 'currency', 'status', 'requested_at'];
 
@@ -18,6 +19,19 @@ async function listWaiting() {
 async function settle(id, status, reason) {
   const payout = await operator.post(`/payouts/${encodeURIComponent(id)}/settle`, { status, reason });
   console.log(`Payout ${payout.id} is marked ${payout.status}.`);
+}
+
+async function settleDebt(providerId, currencyCode, amount, note, { writeOff }) {
+  const currency = currencyCode.toUpperCase();
+  const { amountMinor, refusal } = parseAmount(amount, currency);
+  if (refusal) throw new StartError(refusal.textIn('en'));
+  const { items } = await operator.post(`/providers/${encodeURIComponent(providerId)}/settle-debt`, {
+    amount_minor: writeOff ? -amountMinor : amountMinor,
+    currency,
+    note,
+  });
+  const left = items.map(item => displayAmount(item.amount_minor, item.currency));
+  console.log(`Settled. Still owed: ${left.join(', ') || 'nothing'}.`);
 }
 
 async function makeBatch() {
@@ -94,6 +108,11 @@ export function addFinanceCommands(program) {
     .command('settle <id> <status> [reason]')
     .description('mark a payout paid, or failed with a reason that the provider sees')
     .action(settle);
+  payouts
+    .command('settle-debt <provider-id> <currency> <amount> <note>')
+    .description('record that you paid a closed account’s available balance by other means')
+    .option('--write-off', 'the provider owes this amount, and the platform bears it')
+    .action(settleDebt);
 
   const books = program.command('books').description('inspect the accounts');
   books.command('check').description('recompute every total from the journal').action(check);

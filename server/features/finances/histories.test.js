@@ -4,17 +4,23 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { clinicForTests, PASSWORD } from '#test/clinic.js';
+import { startClinic } from '#test/clinic.js';
+import { moneySteps } from '#test/money.js';
+import { checkBooks } from './books.js';
+import { readBalances } from './ledger.js';
 
 const STEPS = Number(process.env.HISTORY_STEPS ?? 100);
 const SEED = Number(process.env.HISTORY_SEED ?? 1);
 const STEPS_PER_HISTORY = 100;
+// The books check reads a whole database, so a long run takes a new one now and then.
+const HISTORIES_PER_DATABASE = 5;
 const HOUR = 3_600_000;
 const WEEK = 168 * HOUR;
 const MINIMUM = 10_000;
 const CURRENCIES = ['SAR', 'KWD'];
 
-const clinic = clinicForTests();
+const clinic = {};
+const { refund, verifiedAccount } = moneySteps(clinic);
 const now = () => clinic.now().getTime();
 const sum = rows => rows.reduce((total, row) => total + row.amount, 0);
 const pick = (list, index) => list[index % list.length];
@@ -28,7 +34,7 @@ function expectedBalance({ sessions, payouts }, currency) {
   return {
     available: sum(earnings.filter(({ releasedAt }) => releasedAt <= now())) - sum(taken),
     pending: sum(earnings.filter(({ releasedAt }) => releasedAt > now())),
-    inTransit: sum(taken.filter(({ status }) => status === 'requested')),
+    inTransit: sum(taken.filter(({ status }) => status === 'requested' || status === 'processing')),
   };
 }
 
@@ -102,12 +108,7 @@ const MOVES = {
   async refund(world, { index }) {
     const { session, ref } = pick(world.payments, index) ?? {};
     if (!session) return false;
-    await sendRepeatably(world, () =>
-      clinic.patientApp.post(`/patient-service/sessions/${session.record.id}/refund`, {
-        payment_ref: ref,
-        refund_ref: `refund-${ref}`,
-      }),
-    );
+    await sendRepeatably(world, () => refund(session.record, ref));
     if (session.paidBy === ref) session.paidBy = null;
     return true;
   },
@@ -124,6 +125,18 @@ const MOVES = {
     if (refusal) return false;
     world.sent.push(send);
     world.payouts.push({ id: body.id, amount, currency, status: 'requested' });
+    return true;
+  },
+
+  async batch(world) {
+    const waiting = world.payouts.filter(({ status }) => status === 'requested');
+    if (waiting.length === 0) return false;
+    const body = { id: randomUUID() };
+    const batch = await sendRepeatably(world, () => clinic.operator.post('/operator/payout-batches', body));
+    for (const payout of waiting) {
+      assert.ok(batch.payout_ids.includes(payout.id));
+      payout.status = 'processing';
+    }
     return true;
   },
 
@@ -146,7 +159,17 @@ const MOVES = {
   },
 };
 
-const WEIGHTS = { book: 3, pay: 3, complete: 3, request: 3, settle: 3, return: 2, repeat: 2 };
+const WEIGHTS = {
+  book: 4,
+  cancel: 2,
+  pay: 3,
+  complete: 3,
+  request: 3,
+  settle: 3,
+  return: 2,
+  repeat: 2,
+  batch: 2,
+};
 
 const anyStep = fc.record({
   move: fc.constantFrom(...Object.keys(MOVES).flatMap(move => Array(WEIGHTS[move] ?? 1).fill(move))),
@@ -165,17 +188,14 @@ const OPENING = [
 
 async function newWorld() {
   const provider = await clinic.provider();
-  const account = await provider.post('/bank-accounts', {
-    holder_name: 'Layla Haddad',
-    iban: 'SA0380000000608010167519',
-    password: PASSWORD,
-  });
-  await (await clinic.reviewer()).post(`/review/bank-accounts/${account.id}/approve`);
+  const account = await verifiedAccount(provider);
   return { provider, accountId: account.id, sessions: [], payments: [], payouts: [], sent: [] };
 }
 
-async function assertAgreement(world, where) {
-  const { items } = await world.provider.get('/balances');
+async function assertAgreement(world) {
+  const { context } = clinic;
+  const [items, books] = await Promise.all([readBalances(context, world.provider.id), checkBooks(context)]);
+  assert.deepEqual(books.problems, []);
   for (const currency of CURRENCIES) {
     const balance = items.find(item => item.currency === currency);
     const actual = {
@@ -183,35 +203,46 @@ async function assertAgreement(world, where) {
       pending: balance?.pending_minor ?? 0,
       inTransit: balance?.in_transit_minor ?? 0,
     };
-    assert.deepEqual(
-      { where, currency, ...actual },
-      { where, currency, ...expectedBalance(world, currency) },
-    );
+    assert.deepEqual({ currency, ...actual }, { currency, ...expectedBalance(world, currency) });
   }
-  assert.deepEqual(await clinic.operator.get('/operator/books'), { balanced: true, problems: [] });
 }
 
-test('after every step of a random history, balances equal the model’s and the books balance', async t => {
+async function restartClinic() {
+  await clinic.stop?.();
+  Object.assign(clinic, await startClinic());
   // Only the history moves the clock, so that a hold can be tried at its last second.
   const { clock } = clinic.context;
   const start = Date.now();
   clock.now = () => new Date(start + clock.offsetMs);
+}
 
+test('after every step of a random history, balances equal the model’s and the books balance', async t => {
+  t.after(() => clinic.stop());
   const played = Object.fromEntries(Object.keys(MOVES).map(move => [move, 0]));
-  const histories = fc.array(anyStep, { minLength: STEPS_PER_HISTORY, maxLength: STEPS_PER_HISTORY });
-  await fc.assert(
-    fc.asyncProperty(histories, async steps => {
-      const world = await newWorld();
-      for (const [position, step] of [...OPENING, ...steps].entries()) {
-        if (await MOVES[step.move](world, step)) played[step.move] += 1;
-        await assertAgreement(world, `step ${position + 1}, ${step.move}`);
-      }
-    }),
-    // Shrinking would replay hundreds of histories; the failure names its step instead.
-    { seed: SEED, numRuns: Math.ceil(STEPS / STEPS_PER_HISTORY), unbiased: true, endOnFailure: true },
+  const histories = fc.sample(
+    fc.array(anyStep, { minLength: STEPS_PER_HISTORY, maxLength: STEPS_PER_HISTORY }),
+    {
+      seed: SEED,
+      numRuns: Math.ceil(STEPS / STEPS_PER_HISTORY),
+      unbiased: true,
+    },
   );
+  for (const [number, steps] of histories.entries()) {
+    if (number % HISTORIES_PER_DATABASE === 0) await restartClinic();
+    const world = await newWorld();
+    for (const step of OPENING) await MOVES[step.move](world, step);
+    for (const [position, step] of steps.entries()) {
+      try {
+        if (await MOVES[step.move](world, step)) played[step.move] += 1;
+        await assertAgreement(world);
+      } catch (cause) {
+        throw new Error(`Seed ${SEED}, history ${number + 1}, step ${position + 1}: ${step.move}`, { cause });
+      }
+    }
+    if (number % 10 === 9) console.log(`Seed ${SEED}: ${(number + 1) * STEPS_PER_HISTORY} steps agree.`);
+  }
   t.diagnostic(JSON.stringify(played));
   const missed = Object.keys(played).filter(move => played[move] === 0);
-  // Another seed may miss a rare move by chance; the default run must not.
-  if (!process.env.HISTORY_SEED) assert.deepEqual(missed, [], 'Some moves never took effect.');
+  // One history of another seed may miss a rare move by chance.
+  if (SEED === 1 || histories.length > 1) assert.deepEqual(missed, [], 'Some moves never took effect.');
 });

@@ -5,39 +5,38 @@ import { monthIn, stateOfEntry, twelveMonthsTo } from '#rules/money/ledger.js';
 
 const NO_EARNINGS = { fees_minor: 0, commission_minor: 0, refunds_minor: 0, net_minor: 0 };
 
+// An entry that was never held stays available, even if the server that wrote it had a fast clock.
+const heldEntries = (providerId, now) => sql`
+  journal where provider_id = ${providerId} and currency = totals.currency
+    and available_at > ${now} and available_at > created_at`;
+
 /** One statement, so that all the figures are of the same moment. */
 export async function readBalances({ db, clock }, providerId) {
+  const held = heldEntries(providerId, clock.now());
   const { rows } = await sql`
     with totals as (
-      select currency, sum(net_minor + payouts_minor) as total
+      select currency, sum(net_minor + payouts_minor)::bigint as total
       from ledger_months where provider_id = ${providerId} group by currency
     )
-    select
-      currency,
-      (total - held.pending)::bigint as available_minor,
-      held.pending::bigint as pending_minor,
-      held.next_release_at,
-      held.next_release_minor::bigint,
-      (
-        select coalesce(sum(amount_minor), 0)::bigint from payouts
-        where provider_id = ${providerId} and currency = totals.currency
-          and status in ('requested', 'processing')
-      ) as in_transit_minor
-    from totals, lateral (
-      select
-        coalesce(sum(amount), 0) as pending,
-        min(available_at) as next_release_at,
-        (array_agg(amount order by available_at))[1] as next_release_minor
-      from (
-        select available_at, sum(provider_minor) as amount from journal
-        where provider_id = ${providerId} and currency = totals.currency and kind is not null
-          and available_at > ${clock.now()} and available_at > created_at
-        group by available_at having sum(provider_minor) <> 0
-      ) as releases
-    ) as held
+    select currency, total - pending_minor as available_minor, pending_minor, next_release.*, (
+      select coalesce(sum(amount_minor), 0)::bigint from payouts
+      where provider_id = ${providerId} and currency = totals.currency
+        and status in ('requested', 'processing')
+    ) as in_transit_minor
+    from totals
+    cross join lateral (select coalesce(sum(provider_minor), 0)::bigint as pending_minor from ${held}) as pending
+    left join lateral (
+      select available_at as next_release_at, sum(provider_minor)::bigint as next_release_minor from ${held}
+      group by available_at having sum(provider_minor) <> 0 order by available_at limit 1
+    ) as next_release on true
     order by currency`.execute(db);
   return rows;
 }
+
+const ENTRY_COLUMNS = [
+  ...['id', 'position', 'provider_id', 'session_id', 'payout_id', 'kind', 'provider_minor as amount_minor'],
+  ...['currency', 'month', 'available_at', 'created_at'],
+].map(column => `journal.${column}`);
 
 export async function listLedgerEntries({ db, clock, provider }, { cursor, limit, ...filters }) {
   const entries = db
@@ -45,7 +44,7 @@ export async function listLedgerEntries({ db, clock, provider }, { cursor, limit
     .leftJoin('sessions', 'sessions.id', 'journal.session_id')
     .leftJoin('patients', 'patients.id', 'sessions.patient_id')
     .leftJoin('payouts', 'payouts.id', 'journal.payout_id')
-    .selectAll('journal')
+    .select(ENTRY_COLUMNS)
     .select([
       'patients.full_name as patient_name',
       'sessions.starts_at as session_starts_at',
@@ -58,12 +57,8 @@ export async function listLedgerEntries({ db, clock, provider }, { cursor, limit
     .reduce((query, [column, value]) => query.where(`journal.${column}`, '=', value), entries);
 
   const list = await readPage(matching, { cursor, limit }, { by: ['journal.position'], order: 'desc' });
-  const present = row => ({
-    ...row,
-    amount_minor: row.provider_minor,
-    state: stateOfEntry(row, clock.now()),
-  });
-  return { ...list, items: list.items.map(present) };
+  const now = clock.now();
+  return { ...list, items: list.items.map(row => Object.assign(row, { state: stateOfEntry(row, now) })) };
 }
 
 /** The last twelve months, oldest first and empty ones included, in one currency or in each that was earned. */
@@ -71,7 +66,7 @@ export async function readEarnings({ db, clock, provider }, { currency: wanted }
   const months = twelveMonthsTo(monthIn(clock.now(), provider.timezone));
   const totals = await db
     .selectFrom('ledger_months')
-    .selectAll()
+    .select(['month', 'currency', ...Object.keys(NO_EARNINGS)])
     .where('provider_id', '=', provider.id)
     .where('month', '>=', months[0])
     .orderBy('currency')

@@ -11,6 +11,7 @@ import { EARNINGS_HOLD, isLateCancellation } from '#rules/money/ledger.js';
 import { moneyRefusals } from '#rules/money/refusals.js';
 import { toMs } from '#rules/time.js';
 import { postForPayment } from './journal.js';
+import { recordPrepayment } from './prepayment.js';
 
 const REVERSALS = { fee_earned: 'fee_refunded', commission_taken: 'commission_returned' };
 
@@ -36,7 +37,8 @@ async function reasonToReturn(tx, session, request) {
   if (session.payment_status === 'paid') return 'duplicate_payment';
   if (request.currency !== session.currency) return 'wrong_currency';
   if (request.amount_minor !== session.price_minor) return 'wrong_amount';
-  return (await earningsOf(tx, session)).length > 0 ? 'duplicate_payment' : null;
+  const earnedBefore = session.payment_status === 'refunded' && (await earningsOf(tx, session)).length > 0;
+  return earnedBefore ? 'duplicate_payment' : null;
 }
 
 async function orderRefund(tx, session, payment, reason) {
@@ -52,14 +54,19 @@ async function orderRefund(tx, session, payment, reason) {
   });
 }
 
-export async function earnIfDue(tx, session) {
-  if (session.status !== 'completed' || session.payment_status !== 'paid') return;
-  const held = { available_at: new Date(toMs(tx.clock.now()) + EARNINGS_HOLD) };
+function earningPostings({ clock }, session) {
+  if (session.status !== 'completed') return [];
+  const held = { available_at: new Date(toMs(clock.now()) + EARNINGS_HOLD) };
   const commission = commissionOn(session.price_minor, session.commission_bps);
-  await postForPayment(tx, session, await standingPayment(tx, session), [
+  return [
     { event: 'fee_earned', ...held },
     { event: 'commission_taken', amount_minor: commission, ...held },
-  ]);
+  ];
+}
+
+export async function earnIfDue(tx, session) {
+  if (session.payment_status !== 'paid') return;
+  await postForPayment(tx, session, await standingPayment(tx, session), earningPostings(tx, session));
 }
 
 /** After a patient's own cancellation, the patient app decides on the refund and reports it. */
@@ -83,8 +90,7 @@ async function requireSamePayment(tx, session, request) {
   if (!same) throw moneyRefusals.reference_reused().at('payment_ref');
 }
 
-/** Gives the session. A payment that cannot pay for it is kept too, and reported back as a refund that is due. */
-export const recordPayment = (context, sessionId, request) =>
+const recordAnyPayment = (context, sessionId, request) =>
   transact(context, async tx => {
     const session = await lockSession(tx, sessionId);
     const payment = await tx.db
@@ -107,18 +113,18 @@ export const recordPayment = (context, sessionId, request) =>
     }
 
     await audit(tx, 'payment.recorded', payment.id);
-    await postForPayment(tx, session, payment, [{ event: 'payment_received' }]);
+    const earnings = payment.refund_reason ? [] : earningPostings(tx, session);
+    await postForPayment(tx, session, payment, [{ event: 'payment_received' }, ...earnings]);
     if (payment.refund_reason) {
       await orderRefund(tx, session, payment, payment.refund_reason);
       return session;
     }
-    const paid = await updateSession(tx, session, {
-      payment_status: 'paid',
-      payment_ref: payment.payment_ref,
-    });
-    await earnIfDue(tx, paid);
-    return paid;
+    return updateSession(tx, session, { payment_status: 'paid', payment_ref: payment.payment_ref });
   });
+
+/** Gives the session. A payment that cannot pay for it is kept too, and reported back as a refund that is due. */
+export const recordPayment = async (context, sessionId, request) =>
+  (await recordPrepayment(context, sessionId, request)) ?? recordAnyPayment(context, sessionId, request);
 
 /** Reversals stay pending for as long as the entries that they undo. */
 async function reverseStandingPayment(tx, session, payment) {

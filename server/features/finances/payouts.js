@@ -5,8 +5,7 @@ import { readPage } from '#platform/database/paging.js';
 import { findRepeat, insertOnce, oneOrNotFound } from '#platform/database/rows.js';
 import { transact } from '#platform/database/transact.js';
 import { announceChange } from '#platform/realtime/bus.js';
-import { generalRefusals } from '#rules/general-refusals.js';
-import { whyNotPayout } from '#rules/money/payouts.js';
+import { whyNotAmount } from '#rules/money/payouts.js';
 import { moneyRefusals } from '#rules/money/refusals.js';
 import { postForPayout } from './journal.js';
 import { readBalances } from './ledger.js';
@@ -23,21 +22,34 @@ async function recordChange(tx, payout) {
 
 async function requirePayable(tx, request) {
   const balances = await readBalances(tx, request.provider_id);
-  const account = await tx.db
-    .selectFrom('bank_accounts')
-    .select('status')
-    .where('provider_id', '=', request.provider_id)
-    .where('id', '=', request.bank_account_id)
-    .executeTakeFirst();
-  const refusal = whyNotPayout({
+  const refusal = whyNotAmount({
     amountMinor: request.amount_minor,
     availableMinor: balances.find(({ currency }) => currency === request.currency)?.available_minor ?? 0,
     currency: request.currency,
-    verified: account?.status === 'verified',
   });
-  if (!refusal) return;
-  const unknownAccount = refusal.code === 'bank_account_unverified' && request.bank_account_id && !account;
-  throw unknownAccount ? generalRefusals.not_found() : refusal;
+  if (refusal) throw refusal;
+  if (!request.bank_account_id) throw moneyRefusals.bank_account_unverified();
+  const account = await oneOrNotFound(
+    tx.db
+      .selectFrom('bank_accounts')
+      .select('status')
+      .where('provider_id', '=', request.provider_id)
+      .where('id', '=', request.bank_account_id),
+  );
+  if (account.status !== 'verified') throw moneyRefusals.bank_account_unverified();
+}
+
+/** The caller holds the provider's lock, and has checked the amount. */
+export async function openPayout(tx, content) {
+  const { row } = await insertOnce(tx, 'payouts', content, { requested_at: tx.clock.now() });
+  await postForPayout(tx, row, 'payout_requested');
+  return recordChange(tx, row);
+}
+
+/** For money that the operator has already sent by other means. */
+export async function recordPayoutByHand(tx, content) {
+  const payout = await openPayout(tx, { ...content, status: 'paid', paid_at: tx.clock.now() });
+  await postForPayout(tx, payout, 'payout_paid');
 }
 
 /** Takes the amount from `context.provider`'s available balance at once. */
@@ -55,9 +67,7 @@ export const requestPayout = (context, request) =>
     if (repeat) return repeat;
 
     await requirePayable(tx, content);
-    const { row } = await insertOnce(tx, 'payouts', content, { requested_at: tx.clock.now() });
-    await postForPayout(tx, row, 'payout_requested');
-    return recordChange(tx, row);
+    return openPayout(tx, content);
   });
 
 const updatePayout = async (tx, payout, columns) =>
@@ -83,8 +93,8 @@ export async function lockAndRead(tx, match) {
   return (await read()).filter(payout => providerIds.has(payout.provider_id));
 }
 
-export const markSent = (tx, payout, batchId) =>
-  updatePayout(tx, payout, { status: 'processing', batch_id: batchId });
+export const markSent = (tx, payout, batch) =>
+  updatePayout(tx, payout, { status: 'processing', batch_id: batch.id, sent_at: batch.created_at });
 
 async function markPaid(tx, payout) {
   await postForPayout(tx, payout, 'payout_paid');
@@ -116,11 +126,12 @@ export async function failUnsentPayouts(tx, providerId, reason) {
   for (const payout of unsent) await markFailed(tx, payout, reason);
 }
 
-export const listOwnPayouts = (context, page) =>
-  readPage(selectPayouts(context).where('provider_id', '=', context.provider.id), page, {
-    by: ['position'],
-    order: 'desc',
-  });
+export function listOwnPayouts(context, { id, ...page }) {
+  const own = selectPayouts(context)
+    .where('provider_id', '=', context.provider.id)
+    .$if(Boolean(id), payouts => payouts.where('id', '=', id));
+  return readPage(own, page, { by: ['position'], order: 'desc' });
+}
 
 /** Oldest first, with what a transfer needs. */
 export async function listWaitingPayouts(context, page) {

@@ -57,13 +57,21 @@ export const payoutReply = z.object({
   amount_minor: integer,
   currency: string,
   status: z.enum(PAYOUT_STATUSES),
-  bank_account_id: uuid,
+  bank_account_id: uuid.nullable(),
   failure_reason: string.nullable(),
   requested_at: instant,
+  sent_at: instant.nullable(),
   paid_at: instant.nullable(),
   failed_at: instant.nullable(),
 });
 
 export const waitingPayoutReply = payoutReply.extend({ holder_name: string, iban: string });
+
+export const owedReply = z.object({
+  items: z.array(
+    balanceReply.omit({ next_release_at: true, next_release_minor: true }).extend({ amount_minor: integer }),
+  ),
+  bank_account: bankAccountReply.pick({ holder_name: true, iban: true, status: true }).nullable(),
+});
 
 export const booksReply = z.object({ balanced: boolean, problems: z.array(string) });

@@ -4,7 +4,13 @@ import { listOf, wholeList } from '#platform/http/replies.js';
 import { get, post } from '#platform/http/route.js';
 import { choice, pageQuery, withReason } from '#rules/fields.js';
 import { earningsSearch, ledgerSearch, paymentRequest, refundRequest } from '#rules/money/ledger.js';
-import { bankAccountRequest, payoutRequest, settlementRequest } from '#rules/money/payouts.js';
+import {
+  bankAccountRequest,
+  debtSettlementRequest,
+  payoutRequest,
+  payoutSearch,
+  settlementRequest,
+} from '#rules/money/payouts.js';
 import {
   addBankAccount,
   approveBankAccount,
@@ -14,6 +20,7 @@ import {
 } from './bank-accounts.js';
 import { exportBooks } from './books-export.js';
 import { checkBooks } from './books.js';
+import { settleDebt } from './closing.js';
 import { listLedgerEntries, readBalances, readEarnings } from './ledger.js';
 import { recordPayment, recordRefund } from './payments.js';
 import { listOwnPayouts, listWaitingPayouts, requestPayout, settlePayout } from './payouts.js';
@@ -24,6 +31,7 @@ import {
   booksReply,
   earningsReply,
   ledgerEntryReply,
+  owedReply,
   payoutReply,
   waitingPayoutReply,
 } from './replies.js';
@@ -131,7 +139,7 @@ export const routes = [
 
   get(
     '/payouts',
-    { ...own, summary: 'Your payouts, newest first', ...pageOf(payoutReply) },
+    { ...own, summary: 'Your payouts, newest first', query: payoutSearch, reply: listOf(payoutReply) },
     (context, { query }) => listOwnPayouts(context, query),
   ),
   post(
@@ -154,6 +162,16 @@ export const routes = [
     },
     (context, { params, body }) => settlePayout(context, params.id, body),
   ),
+  post(
+    '/operator/providers/:id/settle-debt',
+    {
+      access: 'operator',
+      summary: 'Record that a closed account’s balance was paid by hand, or write off a negative one',
+      body: debtSettlementRequest,
+      reply: owedReply,
+    },
+    (context, { params, body }) => settleDebt(context, params.id, body),
+  ),
   get(
     '/operator/books',
     { access: 'operator', summary: 'Check every total against the journal', reply: booksReply },
@@ -162,6 +180,6 @@ export const routes = [
   get(
     '/operator/books/journal',
     { access: 'operator', summary: 'The whole journal, for hledger', produces: ['text/plain'] },
-    exportBooks,
+    (context, request, reply) => reply.type('text/plain; charset=utf-8').send(exportBooks(context)),
   ),
 ];

@@ -11,6 +11,8 @@ export const WORDING = {
     commission_returned: 'Commission returned',
     payout_requested: 'Payout',
     payout_failed: 'Payout returned',
+    debt_written_off: 'Debt written off',
+    totals: { fee: 'Session fees', commission: 'Platform commission', refund: 'Refunds', payout: 'Payouts' },
   },
   ar: {
     title: 'كشف الحساب الشهري',
@@ -24,5 +26,7 @@ export const WORDING = {
     commission_returned: 'إعادة العمولة',
     payout_requested: 'سحب',
     payout_failed: 'إعادة مبلغ السحب',
+    debt_written_off: 'شطب دين',
+    totals: { fee: 'رسوم الجلسات', commission: 'عمولة المنصة', refund: 'المستردات', payout: 'السحوبات' },
   },
 };

@@ -31,6 +31,7 @@ export async function readStatement(context, month, wantedCurrency) {
     .leftJoin('bank_accounts', 'bank_accounts.id', 'payouts.bank_account_id')
     .select([
       'journal.event',
+      'journal.kind',
       'journal.created_at',
       'journal.provider_minor as amount_minor',
       sql`coalesce(patients.full_name, bank_accounts.holder_name)`.as('name'),

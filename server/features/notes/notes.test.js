@@ -47,3 +47,24 @@ test('high risk pins until a later session has a lower risk', async () => {
   assert.equal(await pinnedAfter(5, 'none'), true);
   assert.equal(await pinnedAfter(120, 'low'), false);
 });
+
+test('notes written at once, in either order, leave the pin to the latest session', async () => {
+  const [provider, patient] = [await clinic.provider(), await clinic.patient()];
+  const sessions = [];
+  for (let hour = 0; hour < 8; hour++)
+    sessions.push(await clinic.book(provider, { patient, inMinutes: hour * 60 }));
+  const riskOf = session => (session === sessions.at(-1) ? 'high' : 'none');
+  const submit = session =>
+    provider.post('/session-notes', { session_id: session.id, text: 'Seen', risk: riskOf(session) });
+  await Promise.all(sessions.toReversed().map(submit));
+  assert.equal((await provider.get(`/patients/${patient.id}`)).pinned, true);
+
+  await provider.get(`/session-notes?patient_id=${patient.id}`);
+  const trail = await clinic.db
+    .selectFrom('audit_trail')
+    .select('action')
+    .where('actor', '=', provider.id)
+    .execute();
+  const count = wanted => trail.filter(({ action }) => action === wanted).length;
+  assert.deepEqual([count('note.submitted'), count('notes.read')], [8, 1]);
+});

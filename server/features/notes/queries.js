@@ -1,9 +1,10 @@
 import { requireOwnPatient } from '#features/patients/care.js';
+import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
 import { oneOrNotFound } from '#platform/database/rows.js';
 
 /** Notes are their author's alone. */
-export const selectOwnNotes = ({ db, provider }) =>
+const selectOwnNotes = ({ db, provider }) =>
   db
     .selectFrom('session_notes')
     .innerJoin('sessions', 'sessions.id', 'session_notes.session_id')
@@ -35,5 +36,6 @@ export async function listNotes(context, { patient_id: patientId, session_id: se
     .where('patient_id', '=', patientId)
     .$if(Boolean(sessionId), notes => notes.where('session_id', '=', sessionId));
   const list = await readPage(query, page, { by: ['starts_at', 'session_notes.id'], order: 'desc' });
+  if (list.items.length > 0) await audit(context, 'notes.read', patientId);
   return { ...list, items: await withAddenda(context, list.items) };
 }

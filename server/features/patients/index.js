@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { boolean, date, listOf, string, uuid } from '#platform/http/replies.js';
 import { get, post } from '#platform/http/route.js';
 import { patientChange, patientRequest, patientSearch, SEXES } from '#rules/patients/schemas.js';
-import { changePatient, createPatient, listOwnPatients, openPatientRecord } from './records.js';
+import { createRecordOpener } from './opening.js';
+import { changePatient, createPatient, listOwnPatients } from './records.js';
 
 const patientReply = z.object({
   id: uuid,
@@ -27,6 +28,9 @@ const listedPatientReply = ownPatientReply.pick({
 
 export const patients = {
   name: 'patients',
+  start(context) {
+    context.openRecord = createRecordOpener(context);
+  },
   routes: [
     get(
       '/patients',
@@ -41,7 +45,7 @@ export const patients = {
     get(
       '/patients/:id',
       { access: 'practice', summary: "Open a patient's record", reply: ownPatientReply },
-      (context, { params }) => openPatientRecord(context, params.id),
+      ({ openRecord, provider }, { params }) => openRecord(provider.id, params.id),
     ),
     post(
       '/patient-service/patients',

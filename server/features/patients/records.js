@@ -1,12 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
-import { insertOnce, oneOrNotFound } from '#platform/database/rows.js';
+import { findRepeat, oneOrNotFound } from '#platform/database/rows.js';
 import { transact } from '#platform/database/transact.js';
 import { patientRefusals } from '#rules/patients/refusals.js';
 import { searchKey } from '#rules/text.js';
 import { DAY } from '#rules/time.js';
-import { announceToCarers, requireOwnPatient, selectOwnPatients } from './care.js';
+import { announceToCarers, selectOwnPatients } from './care.js';
 
 /** For the patient app, which may see every patient. */
 export const readPatient = ({ db }, patientId) =>
@@ -20,11 +21,16 @@ function refuseFutureBirth({ clock }, { birth_date: birthDate }) {
 export const createPatient = (context, details) =>
   transact(context, async tx => {
     refuseFutureBirth(tx, details);
-    const { row, created } = await insertOnce(tx, 'patients', details, {
-      search_name: searchKey(details.full_name),
-    });
-    if (created) await audit(tx, 'patient.created', row.id);
-    return row;
+    const patient = await tx.db
+      .insertInto('patients')
+      .values({ ...details, id: details.id ?? randomUUID(), search_name: searchKey(details.full_name) })
+      // Two unique indexes hold the id, and a simultaneous repeat may meet either one first.
+      .onConflict(conflict => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!patient) return findRepeat(tx, 'patients', details);
+    await audit(tx, 'patient.created', patient.id);
+    return patient;
   });
 
 export const changePatient = (context, patientId, change) =>
@@ -39,7 +45,7 @@ export const changePatient = (context, patientId, change) =>
         .returningAll(),
     );
     await audit(tx, 'patient.changed', patientId, { fields: Object.keys(change) });
-    await announceToCarers(tx, patientId, 'patients', 'sessions');
+    await announceToCarers(tx, patientId, 'patients', 'sessions', 'chat-threads', 'prescriptions');
     return patient;
   });
 
@@ -51,10 +57,4 @@ export function listOwnPatients(context, { q, ...page }) {
     selectOwnPatients(context).select(['unpinned', 'patient_id']),
   );
   return readPage(query, page, { by: ['unpinned', 'care_links.search_name', 'patient_id'] });
-}
-
-export async function openPatientRecord(context, patientId) {
-  const patient = await requireOwnPatient(context, patientId);
-  await audit(context, 'patient.opened', patientId);
-  return patient;
 }

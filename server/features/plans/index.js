@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { boolean, date, instant, integer, listOf, string, uuid } from '#platform/http/replies.js';
 import { get, post } from '#platform/http/route.js';
 import { pageQuery } from '#rules/fields.js';
-import { GOAL_STATUSES, planRequest, planSearch } from '#rules/plans/schemas.js';
+import { GOAL_STATUSES, planSearch, planVersionRequest } from '#rules/plans/schemas.js';
 import { listActivePlans, listPlans } from './queries.js';
 import { savePlanVersion } from './versions.js';
 
@@ -35,7 +35,12 @@ export const plans = {
     ),
     post(
       '/treatment-plans',
-      { access: 'practice', summary: 'Save a plan as its next version', body: planRequest, reply: planReply },
+      {
+        access: 'practice',
+        summary: 'Save a plan as its next version',
+        body: planVersionRequest,
+        reply: planReply,
+      },
       (context, { body }) => savePlanVersion(context, body),
     ),
     get(

@@ -1,5 +1,6 @@
 import { requireOwnPatient } from '#features/patients/care.js';
 import { readPatient } from '#features/patients/records.js';
+import { audit } from '#platform/audit.js';
 import { readPage } from '#platform/database/paging.js';
 import { oneOrNotFound } from '#platform/database/rows.js';
 
@@ -43,7 +44,9 @@ export async function listPlans(context, { patient_id: patientId, ...page }) {
   const query = selectPlans(context, patientId).where(is =>
     is('is_active', '=', true).or('provider_id', '=', context.provider.id),
   );
-  return readPlanPage(context, query, page);
+  const list = await readPlanPage(context, query, page);
+  if (list.items.length > 0) await audit(context, 'plans.read', patientId);
+  return list;
 }
 
 export async function listActivePlans(context, patientId, page) {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { lockOwnPatient } from '#features/patients/care-lock.js';
-import { announceToCarers } from '#features/patients/care.js';
+import { isDeepStrictEqual } from 'node:util';
+import { announceToCarers, lockOwnPatient } from '#features/patients/care.js';
 import { audit } from '#platform/audit.js';
+import { findRepeat } from '#platform/database/rows.js';
 import { transact } from '#platform/database/transact.js';
 import { tellPatientApp } from '#platform/patient-events.js';
+import { generalRefusals } from '#rules/general-refusals.js';
 import { planRefusals } from '#rules/plans/refusals.js';
 import { readPlan } from './queries.js';
 
@@ -17,19 +19,31 @@ const retireActivePlan = ({ db, provider }, patientId) =>
     .returning('version')
     .executeTakeFirst();
 
+/** The version that an earlier request with this id made, if any. Other goals under the id are a 409 too. */
+async function findSavedVersion(tx, content, goals) {
+  if (!(await findRepeat(tx, 'treatment_plans', content))) return undefined;
+  const saved = await readPlan(tx, content.patient_id, content.id);
+  const savedGoals = saved.goals.map(({ text, target_date, status }) => ({ text, target_date, status }));
+  if (!isDeepStrictEqual(savedGoals, goals)) throw generalRefusals.id_reused();
+  return saved;
+}
+
 /** Writes version n + 1, provided that version n is the one that the author saw. */
 export const savePlanVersion = (context, { base_version: baseVersion, goals, ...plan }) =>
   transact(context, async tx => {
     await lockOwnPatient(tx, plan.patient_id);
-    const retired = await retireActivePlan(tx, plan.patient_id);
-    if ((retired?.version ?? null) !== baseVersion) throw planRefusals.plan_changed();
-
-    const id = randomUUID();
     const identity = {
       provider_id: tx.provider.id,
       patient_id: plan.patient_id,
       version: (baseVersion ?? 0) + 1,
     };
+    const saved = await findSavedVersion(tx, { ...plan, ...identity }, goals);
+    if (saved) return saved;
+
+    const retired = await retireActivePlan(tx, plan.patient_id);
+    if ((retired?.version ?? null) !== baseVersion) throw planRefusals.plan_changed();
+
+    const id = plan.id ?? randomUUID();
     await tx.db
       .insertInto('treatment_plans')
       .values({ ...plan, ...identity, id, is_active: true, created_at: tx.clock.now() })

@@ -19,9 +19,10 @@ async function runChecks(context, draft) {
 export async function checkDraft(context, prescriptionId, language) {
   const draft = await readPrescription(context, prescriptionId);
   if (draft.status !== 'draft') throw prescribingRefusals.prescription_not_draft();
-  const { warnings, unchecked, uncheckedDoses } = await runChecks(context, draft);
+  const { warnings, checked, unchecked, uncheckedDoses } = await runChecks(context, draft);
   return {
     warnings: warnings.map(warning => ({ ...warning, message: warning.text[language] })),
+    checked,
     unchecked,
     unchecked_doses: uncheckedDoses,
   };

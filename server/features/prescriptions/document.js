@@ -1,40 +1,42 @@
 // The PDF is drawn from the frozen record alone, so that a void copy repeats what was signed.
-import moment from 'moment-timezone';
-import { toCardinal as inArabic } from 'n2words/ar-SA';
-import { toCardinal as inEnglish } from 'n2words/en-US';
-import { renderSVG } from 'uqr';
 import { verifyUrlOf } from '#features/verification/address.js';
+import { wordingOf } from '#features/verification/line-wording.js';
+import { timeIn } from '#features/verification/times.js';
 import { storeFile } from '#platform/files.js';
-import { renderPdf } from '#platform/pdf/render.js';
-import { signPdf } from '#platform/pdf/sign.js';
+import { renderSignedPdf } from '#platform/pdf/render.js';
 import { directionOf, withDosesInOrder } from '#rules/prescribing/direction.js';
-import { FORMS, FREQUENCIES } from '#rules/prescribing/vocabulary.js';
+import { withGenerics } from '#rules/prescribing/formulary.js';
+import { printable } from '#rules/prescribing/printable.js';
 import { withoutDirectionControls } from '#rules/text.js';
 import { ageOn, dateIn } from '#rules/time.js';
 
 const TEMPLATE = new URL('./prescription.typ', import.meta.url);
 // More lines than this would make one medicine taller than a page.
 const MAX_LINES = 12;
+// Past this, as when every character prints as its code, a medicine is let run on to the next page.
+const MAX_UNBROKEN_LENGTH = 1000;
+const SPACE_BEFORE_UNIT = /(?<=\d) (?=(?:mg|mcg|g|ml)\b)/gi;
+// A word too long for a cell may break after 16 letters, or after 24 if that would cut a number.
+const UP_TO_BREAK = /[^]*?(?:\S{16}(?=\S{8})(?![\p{M}\d.,])|\S{24}(?!\p{M})|$)/gu;
 
+/** What a person typed, in its own direction. A line may also break between `pieces`. */
 function typed(text) {
   const lines = text.split(/\s*[\r\n]\s*/);
-  const joined = lines.join(lines.length > MAX_LINES ? ' · ' : '\n');
-  return { text: withDosesInOrder(joined), direction: directionOf(joined) };
+  const joined = lines.join(lines.length > MAX_LINES ? ' | ' : '\n');
+  const ordered = printable(withDosesInOrder(joined)).replace(SPACE_BEFORE_UNIT, '\u00A0');
+  return { pieces: ordered.match(UP_TO_BREAK).filter(Boolean), direction: directionOf(joined) };
 }
 
-const timeIn = (instant, zone) => moment.tz(instant, zone).locale('en').format('YYYY-MM-DD HH:mm [UTC]Z');
-
-const lineOf = (item, index) => ({
-  number: String(index + 1),
-  name: typed(item.name),
-  dose: item.dose,
-  form: FORMS[item.form],
-  frequency: FREQUENCIES[item.frequency],
-  days: String(item.duration_days),
-  quantity: String(item.quantity),
-  quantity_in_words: { en: inEnglish(item.quantity), ar: inArabic(item.quantity) },
-  instructions: typed(item.instructions),
-});
+function linesOf({ items, snapshot }) {
+  const wordings = wordingOf(items);
+  return items.map(({ name, dose, instructions }, index) => ({
+    ...wordings[index],
+    name: typed(withGenerics(name, snapshot.generics?.[index])),
+    dose,
+    instructions: instructions ? typed(instructions) : null,
+    tall: printable(name + instructions).length > MAX_UNBROKEN_LENGTH,
+  }));
+}
 
 function contentOf(prescription) {
   const { clinic, prescriber, patient } = prescription.snapshot;
@@ -42,6 +44,7 @@ function contentOf(prescription) {
   return {
     clinic,
     serial: prescription.serial,
+    replaces: prescription.replaces_id ? prescription.original_serial : null,
     author: withoutDirectionControls(prescriber.full_name),
     signed_at: timeIn(prescription.signed_at, zone),
     prescriber: {
@@ -52,27 +55,31 @@ function contentOf(prescription) {
       name: typed(patient.full_name),
       birth_date: patient.birth_date,
       age: String(Math.max(0, ageOn(patient.birth_date, dateIn(prescription.signed_at, zone)))),
-      allergies: typed(patient.allergies),
+      allergies: patient.allergies ? typed(patient.allergies) : null,
     },
     diagnosis: typed(prescription.diagnosis),
-    items: prescription.items.map(lineOf),
-    void: prescription.voided_at && {
-      reason: typed(prescription.void_reason),
-      at: timeIn(prescription.voided_at, zone),
-    },
+    items: linesOf(prescription),
+    void: prescription.voided_at
+      ? { reason: typed(prescription.void_reason), at: timeIn(prescription.voided_at, zone) }
+      : null,
   };
 }
 
-/** Renders, signs and stores the PDF, marked void if the prescription is. Gives `{id, path, sha256}`. */
-export async function storePrescriptionPdf(tx, prescription) {
+/** The signed bytes, marked void if the prescription is. */
+export function renderPrescriptionPdf(context, prescription) {
   const content = contentOf(prescription);
-  const qr = renderSVG(verifyUrlOf(tx, prescription.id), { ecc: 'M', border: 4 });
-  const unsigned = await renderPdf(TEMPLATE, { ...content, qr }, tx.clock.now());
-  return storeFile(tx, {
+  return renderSignedPdf(context, TEMPLATE, content, {
+    signer: { holder: prescription.provider_id, name: content.author },
+    link: verifyUrlOf(context, prescription.id),
+  });
+}
+
+/** Gives `{id, path, sha256}`. */
+export const storePrescriptionPdf = async (tx, prescription) =>
+  storeFile(tx, {
     purpose: 'prescription',
     ownerId: prescription.provider_id,
     contentType: 'application/pdf',
-    bytes: await signPdf(tx, unsigned, { holder: prescription.provider_id, name: content.author }),
+    bytes: await renderPrescriptionPdf(tx, prescription),
     claimed: true,
   });
-}

@@ -1,27 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { requireOwnPatient } from '#features/patients/care.js';
-import { audit } from '#platform/audit.js';
-import { insertOnce } from '#platform/database/rows.js';
+import { sql } from 'kysely';
+import { requireOwnPatient, selectOwnPatient } from '#features/patients/care.js';
+import { audit, auditEach } from '#platform/audit.js';
+import { findRepeat } from '#platform/database/rows.js';
 import { transact } from '#platform/database/transact.js';
 import { announceChange } from '#platform/realtime/bus.js';
+import { generalRefusals } from '#rules/general-refusals.js';
+import { isControlled } from '#rules/prescribing/controlled.js';
 import { prescribingRefusals } from '#rules/prescribing/refusals.js';
 import { draftItem } from '#rules/prescribing/schemas.js';
-import { lockOwnPrescription, readPrescription } from './queries.js';
+import { lockOwnPrescription, presentPrescription, readPrescription } from './queries.js';
 
 const ITEM_FIELDS = Object.keys(draftItem.shape);
 
 const contentKey = ({ diagnosis, items }) =>
   JSON.stringify([diagnosis, items.map(item => ITEM_FIELDS.map(field => item[field]))]);
 
-async function insertItems({ db }, prescriptionId, items) {
+/** Gives the lines to the draft whose `id` the query `owner` selects, if it selects one. */
+function insertItems(owner, items) {
   const rows = items.map((item, position) => ({
-    instructions: '',
     ...item,
+    controlled: isControlled(item.name),
     id: randomUUID(),
-    prescription_id: prescriptionId,
     position,
   }));
-  if (rows.length > 0) await db.insertInto('prescription_items').values(rows).execute();
+  return sql`
+    insert into prescription_items
+    select line.* from (${owner}) as owner, jsonb_array_elements(${JSON.stringify(rows)}::text::jsonb) as given,
+      jsonb_populate_record(null::prescription_items, given || jsonb_build_object('prescription_id', owner.id)) as line
+    returning *`;
 }
 
 const deleteItems = ({ db }, prescriptionId) =>
@@ -38,28 +45,66 @@ async function recordChange(tx, action, prescriptionId) {
   announceChange(tx, tx.provider.id, 'prescriptions');
 }
 
+/** Anyone's prescription can be renewed. Replacing voids, so it is for the signer alone. */
+async function readOriginal(
+  context,
+  { patient_id: patientId, renews_id: renewsId, replaces_id: replacesId },
+) {
+  if (!renewsId && !replacesId) return null;
+  await requireOwnPatient(context, patientId);
+  const original = await readPrescription(context, renewsId ?? replacesId);
+  if (original.status === 'draft' || original.patient_id !== patientId)
+    throw prescribingRefusals.original_not_signed();
+  if (replacesId && original.provider_id !== context.provider.id) throw generalRefusals.not_allowed();
+  return original;
+}
+
+/** Stores and audits in one statement. It gives nothing for a known id, or for someone else's patient. */
+async function storeDraft(context, origin, { diagnosis, items }) {
+  const now = context.clock.now();
+  const { rows } = await sql`
+    with patient as ${selectOwnPatient(context, origin.patient_id)}, draft as (
+      insert into prescriptions (
+        id, provider_id, patient_id, renews_id, replaces_id, request_fingerprint, diagnosis, created_at, updated_at
+      )
+      select ${origin.id}, ${origin.provider_id}, id, ${origin.renews_id}, ${origin.replaces_id},
+        ${origin.request_fingerprint}, ${diagnosis}, ${now}, ${now}
+      from patient
+      on conflict (id) do nothing
+      returning *
+    ), item as (${insertItems(sql`select id from draft`, items)}),
+    audited as (${auditEach(context, 'prescription.drafted', 'draft')})
+    select draft.*, full_name as patient_name, (select coalesce(json_agg(item order by position), '[]') from item) as items
+    from draft, patient`.execute(context.db);
+  return rows[0];
+}
+
 /** `request` is a `draftRequest`. A repeat gives the record as it now stands. */
-export const createDraft = (context, request) =>
-  transact(context, async tx => {
-    await requireOwnPatient(tx, request.patient_id);
-    const now = tx.clock.now();
-    const { row, created } = await insertOnce(
-      tx,
-      'prescriptions',
-      {
-        id: request.id,
-        provider_id: tx.provider.id,
-        patient_id: request.patient_id,
-        request_fingerprint: tx.vault.fingerprint(contentKey(request)),
-      },
-      { diagnosis: request.diagnosis, created_at: now, updated_at: now },
-    );
-    if (created) {
-      await insertItems(tx, row.id, request.items);
-      await recordChange(tx, 'prescription.drafted', row.id);
-    }
-    return readPrescription(tx, row.id);
-  });
+export async function createDraft(context, request) {
+  const { provider, vault } = context;
+  const original = await readOriginal(context, request);
+  const origin = {
+    id: request.id ?? randomUUID(),
+    provider_id: provider.id,
+    patient_id: request.patient_id,
+    renews_id: request.renews_id ?? null,
+    replaces_id: request.replaces_id ?? null,
+    request_fingerprint: vault.fingerprint(contentKey(request)),
+  };
+  const draft = await storeDraft(context, origin, request);
+  if (!draft) {
+    await requireOwnPatient(context, request.patient_id);
+    await findRepeat(context, 'prescriptions', origin);
+    return readPrescription(context, origin.id);
+  }
+  announceChange(context, provider.id, 'prescriptions');
+  const related = {
+    provider_name: provider.full_name,
+    original_serial: original?.serial ?? null,
+    successors: [],
+  };
+  return presentPrescription(context, Object.assign(draft, related));
+}
 
 /** A repeat of the latest edit is not stale: its reply may have been lost. */
 export const changeDraft = (context, prescriptionId, change) =>
@@ -74,7 +119,7 @@ export const changeDraft = (context, prescriptionId, change) =>
       .where('id', '=', prescriptionId)
       .execute();
     await deleteItems(tx, prescriptionId);
-    await insertItems(tx, prescriptionId, change.items);
+    await insertItems(sql`select ${prescriptionId}::uuid as id`, change.items).execute(tx.db);
     await recordChange(tx, 'prescription.edited', prescriptionId);
     return readPrescription(tx, prescriptionId);
   });

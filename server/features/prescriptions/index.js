@@ -6,10 +6,9 @@ import { draftChange, draftRequest, prescriptionSearch, signRequest } from '#rul
 import { checkDraft } from './checks.js';
 import { changeDraft, createDraft, discardDraft } from './drafts.js';
 import { listPrescriptions, mayReadPdf, openPrescription } from './queries.js';
-import { checksReply, prescriptionReply } from './replies.js';
+import { readRecent } from './recent.js';
+import { checksReply, prescriptionReply, recentReply } from './replies.js';
 import { signPrescription, voidPrescription } from './signing.js';
-
-export { createDraft, signPrescription, voidPrescription };
 
 // A suspended psychiatrist writes nothing new, but can still withdraw what they wrote.
 const forCarers = { access: 'practice', reply: prescriptionReply };
@@ -30,6 +29,11 @@ export const prescriptions = {
       },
       (context, { query }) => listPrescriptions(context, query),
     ),
+    get(
+      '/prescriptions/recent',
+      { ...forPrescribers, summary: 'The lines and diagnoses that you signed lately', reply: recentReply },
+      readRecent,
+    ),
     get('/prescriptions/:id', { ...forCarers, summary: 'One prescription' }, (context, { params }) =>
       openPrescription(context, params.id),
     ),
@@ -40,7 +44,11 @@ export const prescriptions = {
     ),
     post(
       '/prescriptions',
-      { ...forPrescribers, summary: 'Start a draft', body: draftRequest },
+      {
+        ...forPrescribers,
+        summary: 'Start a draft, which may renew or replace a prescription',
+        body: draftRequest,
+      },
       (context, { body }) => createDraft(context, body),
     ),
     post(

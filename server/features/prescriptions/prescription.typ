@@ -1,125 +1,122 @@
-#let rx = json(bytes(sys.inputs.data))
+// Columns are stacks, since a grid lays out each cell twice. Labels and values are separate blocks, since
+// Typst reuses the layout of a block that it met in an earlier prescription. It does so only under the same
+// set rules, so those that reach the whole page hold nothing from `rx`.
+#let rx = json("/data.json")
 #let (teal, tint, rule, ink, muted, danger) = ("#005F73", "#E8F7FA", "#B8E4EE", "#1A2B32", "#5C6B73", "#B42318").map(rgb)
 
-#set document(title: "Prescription " + rx.serial, author: rx.author)
 #set text(font: "IBM Plex Sans Arabic", fallback: false, size: 9.5pt, fill: ink, top-edge: 0.85em, bottom-edge: -0.3em)
-#set par(leading: 0.35em, spacing: 0.35em)
+#set par(leading: 0.3em, spacing: 0.3em, linebreaks: "simple")
 #set block(spacing: 0pt)
 
-#let arabic(body) = text(lang: "ar", dir: rtl, body)
-#let inline-arabic(body) = box(baseline: 0.3em, arabic(body))
-#let both(en, ar) = grid(columns: (1fr, 1fr), column-gutter: 8pt, en, align(right, arabic(ar)))
-#let stacked(en, ar) = [#en \ #inline-arabic(ar)]
-#let caption(en, ar) = text(size: 8pt, fill: muted)[#en · #inline-arabic(ar)]
+#let bold = text.with(weight: "bold")
+#let arabic = text.with(lang: "ar", dir: rtl)
+#let pair(en, ar) = [#en · #arabic(ar)]
+#let both(en, ar) = stack(dir: ltr, spacing: 2%, block(width: 51%, en), block(width: 47%, align(right, arabic(ar))))
+#let caption(words) = block(sticky: true, below: 2pt, text(size: 8pt, fill: muted, words))
 
-// What a person typed, in its own direction. A word too long for its cell may break anywhere.
-#let typed(value) = {
-  show regex("\S{24,}"): word => word.text.clusters().join(sym.zws)
-  set text(dir: if value.direction == "rtl" { rtl } else { ltr })
-  block(align(start, value.text))
-}
+// What a person typed, in its own direction.
+#let joined(value) = value.pieces.join("\u{200B}", default: "")
+#let typed(value) = text(dir: if value.direction == "rtl" { rtl } else { ltr }, joined(value))
+#let paragraph(value) = block(width: 100%, align(if value.direction == "rtl" { right } else { left }, typed(value)))
 
 #let band(en, ar) = block(width: 100%, fill: teal, inset: (x: 8pt, y: 4pt), above: 12pt, sticky: true,
-  text(fill: white, weight: "bold", both(en, ar)))
-#let field(en, ar, value) = [#block(sticky: true, below: 2pt, caption(en, ar)) #align(left, value)]
-#let fields(columns, ..cells) = grid(columns: columns, inset: (x: 8pt, y: 5pt), stroke: 0.5pt + rule, ..cells)
-#let wide(cell) = grid.cell(colspan: 3, cell)
+  bold(fill: white, both(en, ar)))
+#let field(en, ar, value) = caption(pair(en, ar)) + block(value)
+#let ruled = block.with(width: 100%, stroke: 0.5pt + rule, inset: (x: 8pt, y: 5pt))
+#let fields(..cells) = ruled(breakable: false, stack(dir: ltr, spacing: 2%,
+  ..cells.pos().zip((44%, 27%, 25%)).map(((cell, width)) => block(width: width, cell))))
 
 #set page(
   paper: "a4",
   margin: (x: 16mm, top: 16mm, bottom: 20mm),
-  footer: context text(size: 8pt, fill: muted, grid(
-    columns: (auto, 1fr, auto),
-    align: (left, center, right),
-    rx.serial,
-    typed(rx.patient.name),
-    counter(page).display("1 / 1", both: true),
-  )),
+  footer: context text(size: 8pt, fill: muted, {
+    let rx = json("/data.json")
+    place(left, rx.serial)
+    place(center, block(width: 70%, height: 2.6em, clip: true, typed(rx.patient.name)))
+    place(right, counter(page).display("1/1", both: true))
+  }),
   foreground: if rx.void != none {
-    rotate(-35deg, text(size: 110pt, weight: "bold", fill: danger.transparentize(78%), stacked("VOID", "ملغاة")))
+    rotate(-35deg, bold(size: 110pt, fill: danger.transparentize(82%))[VOID \ #arabic("ملغاة")])
   },
 )
 
-#text(size: 15pt, weight: "bold", fill: teal, both(rx.clinic.en, rx.clinic.ar))
-#v(6pt)
-#line(length: 100%, stroke: 1.5pt + teal)
-#v(10pt)
-#align(center)[
-  #text(size: 17pt, weight: "bold")[Prescription · #inline-arabic("وصفة طبية")] \
-  #text(size: 11pt, fill: muted, rx.serial)
-]
+#[#set document(title: "Prescription " + rx.serial, author: rx.author)]
+#block(width: 100%, stroke: (bottom: 1.5pt + teal), inset: (bottom: 6pt), below: 10pt,
+  bold(size: 15pt, fill: teal, both(rx.clinic.en, rx.clinic.ar)))
+#align(center, {
+  block(below: 3pt, bold(size: 17pt, pair("Prescription", "وصفة طبية")))
+  block(text(size: 11pt, fill: muted, rx.serial))
+})
+
+#if rx.replaces != none {
+  block(width: 100%, fill: tint, inset: (x: 8pt, y: 5pt), above: 10pt, bold(both(
+    "Replaces " + rx.replaces + ", which is void.",
+    "تحل محل الوصفة الملغاة \u{2066}" + rx.replaces + "\u{2069}.",
+  )))
+}
 
 #if rx.void != none {
-  block(width: 100%, stroke: 1.5pt + danger, inset: 8pt, above: 12pt)[
-    #text(size: 12pt, weight: "bold", fill: danger, both("VOID. Do not dispense.", "ملغاة. لا تُصرف."))
-    #v(4pt)
-    #grid(
-      columns: (2fr, 1fr),
-      column-gutter: 12pt,
-      field("Reason", "السبب", typed(rx.void.reason)), field("Voided", "وقت الإلغاء", rx.void.at),
-    )
-  ]
+  block(width: 100%, stroke: 1.5pt + danger, inset: 8pt, above: 12pt, {
+    bold(size: 12pt, fill: danger, both("VOID. Do not dispense.", "ملغاة. لا تُصرف."))
+    v(4pt)
+    caption(both("Reason", "السبب"))
+    paragraph(rx.void.reason)
+    v(4pt)
+    field("Voided", "وقت الإلغاء", rx.void.at)
+  })
 }
 
 #band("Patient", "المريض")
 #fields(
-  (2fr, 1.3fr, 1fr),
-  field("Name", "الاسم", strong(typed(rx.patient.name))),
+  field("Name", "الاسم", bold(typed(rx.patient.name))),
   field("Date of birth", "تاريخ الميلاد", rx.patient.birth_date),
   field("Age in years", "العمر بالسنوات", rx.patient.age),
-  wide(field("Allergies", "الحساسية", if rx.patient.allergies.text == "" [
-    None recorded · #inline-arabic("لم تُسجَّل حساسية")
-  ] else { text(fill: danger, weight: "bold", typed(rx.patient.allergies)) })),
-  wide(field("Diagnosis", "التشخيص", typed(rx.diagnosis))),
 )
+#ruled(caption(both("Allergies", "الحساسية")) + if rx.patient.allergies == none {
+  both("None recorded", "لم تُسجَّل حساسية")
+} else { bold(fill: danger, paragraph(rx.patient.allergies)) })
+#ruled(caption(both("Diagnosis", "التشخيص")) + paragraph(rx.diagnosis))
 
 #band("Prescriber", "الطبيب")
 #fields(
-  (2fr, 1.3fr, 1fr),
-  field("Name", "الاسم", strong(typed(rx.prescriber.name))),
+  field("Name", "الاسم", bold(typed(rx.prescriber.name))),
   field("Licence", "الترخيص", typed(rx.prescriber.licence)),
-  field("Specialty", "التخصص", [Psychiatry · #inline-arabic("الطب النفسي")]),
+  field("Specialty", "التخصص", pair("Psychiatry", "الطب النفسي")),
 )
 
 #band("Medicines", "الأدوية")
-#let medicine-row(..cells) = grid(columns: (24pt, 2.1fr, 1.2fr, 1.5fr, 1.4fr, 42pt, 50pt), inset: (x: 6pt, y: 5pt), ..cells)
-#let titles = (
-  ("Medicine", "الدواء"), ("Dose", "الجرعة"), ("Form", "الشكل"),
-  ("Frequency", "التكرار"), ("Days", "الأيام"), ("Quantity", "الكمية"),
-)
-#grid(
-  columns: 1fr,
-  stroke: 0.5pt + rule,
-  grid.header(grid.cell(fill: tint, text(size: 8pt, fill: teal, weight: "bold",
-    medicine-row([], ..titles.map(title => stacked(..title)))))),
-  // A medicine stays on one page with its instructions.
-  ..rx.items.map(item => grid.cell(breakable: false, medicine-row(
-    item.number,
-    strong(typed(item.name)),
-    strong(item.dose.replace("-", "-" + sym.zws)),
-    stacked(item.form.en, item.form.ar),
-    stacked(item.frequency.en, item.frequency.ar),
-    item.days,
-    strong(item.quantity),
-    // Words are harder to alter on paper than figures.
-    [], grid.cell(colspan: 6, inset: (x: 6pt, top: 0pt, bottom: 6pt), both(
-      "Quantity: " + item.quantity_in_words.en, "الكمية: " + item.quantity_in_words.ar)),
-    ..if item.instructions.text != "" {
-      ([], grid.cell(colspan: 6, inset: (x: 6pt, top: 0pt, bottom: 6pt),
-        field("Instructions", "التعليمات", typed(item.instructions))))
+#let row(words, ..style) = if words != none { block(above: 3pt, text(..style, both(words.en, words.ar))) }
+#for (index, item) in rx.items.enumerate() {
+  // A medicine stays whole, and the last one moves with the signature so that no page holds that alone.
+  ruled(
+    inset: (left: 28pt, right: 8pt, y: 6pt),
+    breakable: item.tall,
+    sticky: index == rx.items.len() - 1,
+    {
+      place(dx: -20pt, text(size: 11pt, fill: muted, str(index + 1)))
+      // Isolated, so that an Arabic name does not turn the dose around.
+      block(bold(size: 11pt, "\u{2068}" + joined(item.name) + "\u{2069}" + h(0.8em) + item.dose.replace(" ", "\u{A0}")))
+      row(item.step, weight: "bold", fill: teal)
+      row(item.directions)
+      row(item.quantity)
+      if item.instructions != none {
+        v(4pt)
+        caption(both("Instructions", "التعليمات"))
+        paragraph(item.instructions)
+      }
+      row(item.controlled, size: 8.5pt, weight: "bold", fill: danger)
     },
-  ))),
-)
+  )
+}
 
-#block(width: 100%, fill: tint, inset: 10pt, above: 14pt, breakable: false, grid(
-  columns: (1fr, auto),
-  column-gutter: 12pt,
-  align: horizon,
-  stack(
-    spacing: 10pt,
-    field("Signed electronically by", "وقّعها إلكترونيًا", strong(typed(rx.prescriber.name))),
-    field("Signed", "وقت التوقيع", rx.signed_at),
-    caption("Scan the code before dispensing", "امسح الرمز قبل الصرف"),
-  ),
-  image(bytes(rx.qr), format: "svg", width: 32mm),
+#block(width: 100%, fill: tint, inset: 10pt, above: 14pt, breakable: false, stack(
+  dir: ltr,
+  block(width: 100% - 32mm, inset: (top: 6pt, right: 12pt), {
+    field("Signed electronically by", "وقّعها إلكترونيًا", bold(typed(rx.prescriber.name)))
+    v(8pt)
+    field("Signed", "وقت التوقيع", rx.signed_at)
+    v(8pt)
+    caption(pair("Scan the code before dispensing", "امسح الرمز قبل الصرف"))
+  }),
+  image("/qr.svg", width: 32mm),
 ))

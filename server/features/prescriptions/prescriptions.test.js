@@ -8,18 +8,11 @@ import { sql } from 'kysely';
 import { MAX_ITEMS, MAX_LENGTHS } from '#rules/prescribing/schemas.js';
 import { assertRefused } from '#test/client.js';
 import { clinicForTests, PASSWORD } from '#test/clinic.js';
+import { SERTRALINE } from '#test/medicines.js';
 
 const clinic = clinicForTests();
 
-const line = fields => ({
-  name: 'Sertraline',
-  dose: '50 mg',
-  form: 'tablet',
-  frequency: 'once_daily',
-  duration_days: 30,
-  quantity: 30,
-  ...fields,
-});
+const line = fields => ({ ...SERTRALINE, ...fields });
 
 async function drafted({ patient: details, ...content } = {}) {
   const [doctor, patient] = [await clinic.provider(), await clinic.patient(details)];
@@ -87,8 +80,9 @@ test('signing takes the password and a complete prescription', async () => {
   const { fields } = await assertRefused(sign(), 422, 'prescription_incomplete');
   assert.match(fields['items.0.dose'], /unit/);
   assert.ok(fields['items.1.quantity']);
-  await doctor.post(path, { revision: 1, diagnosis: 'Mania', items: [line({ dose: '1,500 mg' })] });
-  await assertRefused(sign({ revision: 2 }), 422, 'dose_ambiguous');
+  const ambiguous = { revision: 1, diagnosis: 'Mania', items: [line({ dose: '1,500 mg' })] };
+  const refusal = await assertRefused(doctor.send('POST', path, ambiguous), 422, 'dose_ambiguous');
+  assert.match(refusal.fields['items.0.dose'], /1500 or 1\.5/);
 });
 
 test('a repeated signing gives one record, with the patient as they stood', async () => {

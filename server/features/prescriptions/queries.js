@@ -10,9 +10,23 @@ import { hasPractice } from '#rules/accounts/licence.js';
 import { generalRefusals } from '#rules/general-refusals.js';
 
 // A subquery, so that the lines always belong to the revision that is read with them.
-const itemsInOrder = sql`(
+export const itemsInOrder = sql`(
   select coalesce(jsonb_agg(item order by item.position), '[]')
   from prescription_items as item where item.prescription_id = prescriptions.id
+)`;
+
+// The signed prescriptions that renewed or replaced this one.
+const successorsInOrder = sql`(
+  select coalesce(jsonb_agg(jsonb_build_object(
+    'id', next.id, 'serial', next.serial, 'signed_at', next.signed_at, 'replaces', next.replaces_id is not null
+  ) order by next.signed_at, next.serial), '[]')
+  from prescriptions as next
+  where (next.renews_id = prescriptions.id or next.replaces_id = prescriptions.id) and next.status <> 'draft'
+)`;
+
+const originalSerial = sql`(
+  select serial from prescriptions as original
+  where original.id = coalesce(prescriptions.renews_id, prescriptions.replaces_id)
 )`;
 
 /** A draft is its author's alone. Once signed, all who care for the patient see it, and so does the patient app. */
@@ -33,26 +47,42 @@ const selectInFull = context =>
     .innerJoin('providers', 'providers.id', 'prescriptions.provider_id')
     .selectAll('prescriptions')
     .select(['patients.full_name as patient_name', 'providers.full_name as provider_name'])
-    .select(itemsInOrder.as('items'));
+    .select([
+      itemsInOrder.as('items'),
+      successorsInOrder.as('successors'),
+      originalSerial.as('original_serial'),
+    ]);
 
-const present = (context, row) => ({
+export const presentPrescription = (context, row) => ({
   ...row,
   // The reasons are written for clinicians, so the patient app does not get them.
   overrides: (context.provider && row.snapshot?.overrides) || [],
   patient_name: row.snapshot?.patient.full_name ?? row.patient_name,
   provider_name: row.snapshot?.prescriber.full_name ?? row.provider_name,
+  successors: row.successors.map(next => ({ ...next, signed_at: new Date(next.signed_at) })),
   pdf_path: pathOfFile(row.pdf_file_id),
   verify_url: row.serial && verifyUrlOf(context, row.id),
   void_pdf_path: pathOfFile(row.void_pdf_file_id),
 });
 
 export const readPrescription = async (context, prescriptionId) =>
-  present(context, await oneOrNotFound(selectInFull(context).where('prescriptions.id', '=', prescriptionId)));
+  presentPrescription(
+    context,
+    await oneOrNotFound(selectInFull(context).where('prescriptions.id', '=', prescriptionId)),
+  );
 
 /** All that was ever signed for a patient, by anyone. A voided drug may still be washing out. */
 export const readHistory = (context, patientId) =>
   selectVisible(context)
-    .select(['provider_id', 'signed_at', 'voided_at', itemsInOrder.as('items')])
+    .select([
+      'id',
+      'provider_id',
+      'renews_id',
+      'replaces_id',
+      'signed_at',
+      'voided_at',
+      itemsInOrder.as('items'),
+    ])
     .where('patient_id', '=', patientId)
     .where('status', '<>', 'draft')
     .orderBy('signed_at', 'desc')
@@ -83,7 +113,8 @@ export async function listPrescriptions(context, { patient_id: patientId, status
     by: ['prescriptions.created_at', 'prescriptions.id'],
     order: 'desc',
   });
-  return { ...list, items: list.items.map(row => present(context, row)) };
+  if (patientId && list.items.length > 0) await audit(context, 'prescriptions.read', patientId);
+  return { ...list, items: list.items.map(row => presentPrescription(context, row)) };
 }
 
 export async function mayReadPdf(context, file) {

@@ -4,7 +4,6 @@ import { get, post } from '#platform/http/route.js';
 import * as fields from '#rules/fields.js';
 import { blockRequest, ruleRequest, slotRange } from '#rules/schedule/schemas.js';
 import { bookingRequest } from '#rules/sessions/schemas.js';
-import { readProvider } from '../accounts/providers.js';
 import { sessionReply } from '../sessions/replies.js';
 import { addBlock, addRule, listBlocks, listRules, removeBlock, removeRule } from './availability.js';
 import { bookSession } from './booking.js';
@@ -70,8 +69,7 @@ export const schedule = {
         query: slotRange,
         reply: listOf(slotReply),
       },
-      async (context, { params, query }) =>
-        wholeList(await findOpenSlots(context, await readProvider(context, params.id), query)),
+      async (context, { params, query }) => wholeList(await findOpenSlots(context, params.id, query)),
     ),
     post(
       '/patient-service/sessions',

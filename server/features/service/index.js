@@ -4,6 +4,21 @@ import { instant, integer, listOf, string } from '#platform/http/replies.js';
 import { get } from '#platform/http/route.js';
 import { readPatientEvents } from '#platform/patient-events.js';
 import { pageQuery, whole } from '#rules/fields.js';
+import { generalRefusals } from '#rules/general-refusals.js';
+import { SECOND } from '#rules/time.js';
+
+const HEALTH_PATIENCE = 3 * SECOND;
+
+/** A database that hangs is as lost as one that refuses. */
+function askDatabase(db) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(generalRefusals.unavailable()), HEALTH_PATIENCE);
+    sql`select 1`
+      .execute(db)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
 
 const eventReply = z.object({ id: integer, type: string, data: z.looseObject({}), created_at: instant });
 
@@ -18,7 +33,7 @@ export const service = {
         reply: z.object({ status: string, now: instant }),
       },
       async ({ db, clock }) => {
-        await sql`select 1`.execute(db);
+        await askDatabase(db);
         return { status: 'ok', now: clock.now() };
       },
     ),

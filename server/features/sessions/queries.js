@@ -5,11 +5,11 @@ import { togetherMs } from '#rules/sessions/call-time.js';
 import { SECOND } from '#rules/time.js';
 
 /** Adds what the rules and the app read of the call. */
-export const presentSession = ({ clock }, row) => ({
-  ...row,
-  together_seconds: Math.floor(togetherMs(row, clock.now()) / SECOND),
-  patient_joined: row.patient_seen_at !== null,
-});
+export const presentSession = ({ clock }, row) =>
+  Object.assign(row, {
+    together_seconds: Math.floor(togetherMs(row, clock.now()) / SECOND),
+    patient_joined: row.patient_seen_at !== null,
+  });
 
 /** A provider sees their own sessions. The patient app and timed work see all. */
 const selectSessions = ({ db, provider }) =>

@@ -2,9 +2,12 @@
 import { z } from 'zod';
 import { openPrescription } from '#features/prescriptions/queries.js';
 import { get } from '#platform/http/route.js';
+import { platformCertificatePem } from '#platform/pdf/certificates.js';
+import { generalRefusals } from '#rules/general-refusals.js';
 import { bundleOf } from './fhir.js';
-import { pageOf } from './page.js';
+import { PAGE_HEADERS, pageOf, UNKNOWN_CODE_PAGE } from './page.js';
 import { readPublicRecord } from './record.js';
+import { voidCopyFor } from './void-copy.js';
 
 const FHIR = 'application/fhir+json';
 const PEM = 'application/x-pem-file';
@@ -12,6 +15,7 @@ const PEM = 'application/x-pem-file';
 export const verification = {
   name: 'verification',
   settings: () => z.object({ PRESCRIPTION_VALID_DAYS: z.coerce.number().int().min(1).max(3650).default(90) }),
+  fileStandIns: { prescription: voidCopyFor },
   routes: [
     get(
       '/verify/:code',
@@ -24,9 +28,11 @@ export const verification = {
       async (context, { params, headers }, reply) => {
         const record = await readPublicRecord(context, params.code);
         if (headers.accept?.includes('application/json')) {
+          if (!record) throw generalRefusals.not_found();
           return reply.type('application/json').send(JSON.stringify(record));
         }
-        return reply.type('text/html; charset=utf-8').send(pageOf(record));
+        reply.headers(PAGE_HEADERS);
+        return record ? reply.send(pageOf(record)) : reply.code(404).send(UNKNOWN_CODE_PAGE);
       },
     ),
     get(
@@ -37,7 +43,6 @@ export const verification = {
         produces: [PEM],
       },
       async (context, request, reply) => {
-        const { platformCertificatePem } = await import('#platform/pdf/certificates.js');
         const pem = await platformCertificatePem(context);
         return reply
           .type(PEM)
@@ -49,7 +54,7 @@ export const verification = {
       '/prescriptions/:id/fhir',
       { access: 'practice', summary: 'A prescription as a FHIR R4 Bundle', produces: [FHIR] },
       async (context, { params }, reply) => {
-        const bundle = bundleOf(await openPrescription(context, params.id));
+        const bundle = bundleOf(await openPrescription(context, params.id), context.clock.now());
         return reply.type(FHIR).send(JSON.stringify(bundle));
       },
     ),

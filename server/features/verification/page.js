@@ -1,59 +1,112 @@
-// The page that a pharmacist's camera opens: both languages at once, and no script.
-import { FORMS, FREQUENCIES } from '#rules/prescribing/vocabulary.js';
+// The page that a pharmacist's camera opens: both languages at once, with no script and nothing more to fetch.
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { wordingOf } from './line-wording.js';
+import { timeIn } from './times.js';
 
-const VERDICTS = {
-  valid: { en: 'Valid prescription', ar: 'وصفة سارية' },
-  voided: { en: 'Voided. Do not dispense.', ar: 'ملغاة. لا تُصرف.' },
-  expired: { en: 'Expired. Do not dispense.', ar: 'منتهية الصلاحية. لا تُصرف.' },
+const STYLE = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
+const STYLE_HASH = createHash('sha256').update(STYLE).digest('base64');
+
+export const PAGE_HEADERS = {
+  'content-type': 'text/html; charset=utf-8',
+  'content-security-policy': `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
+  // The address is the secret.
+  'referrer-policy': 'no-referrer',
+  'x-robots-tag': 'noindex',
 };
 
-const STYLE = `
-body { font: 16px/1.5 system-ui, sans-serif; color: #1a2b32; background: #fff; max-width: 36rem; margin: auto; padding: 16px; overflow-wrap: anywhere }
-h1 { font-size: 1.3rem; color: #fff; background: #b42318; padding: 16px; border-radius: 12px; margin-top: 0 }
-h1.valid { background: #005f73 }
-h2 { font-size: 1.1rem; color: #005f73; margin-bottom: 0 }
-.both { display: flex; justify-content: space-between; gap: 16px }
-dt { color: #5c6b73; font-size: 0.875rem; margin-top: 10px }
-dd { margin: 0; padding-bottom: 10px; border-bottom: 1px solid #b8e4ee }
-a { display: block; color: #005f73; padding: 12px 0 }`;
+const DO_NOT_DISPENSE = { en: 'Do not dispense.', ar: 'لا تُصرف.' };
+const CROSS = 'M8.5 8.5l7 7m0-7l-7 7';
+
+// Each has a shape of its own, so that colour is not the only sign.
+const VERDICTS = {
+  valid: {
+    icon: 'M7.5 12.5l3 3 6-7',
+    title: { en: 'Valid prescription', ar: 'وصفة سارية' },
+    advice: { en: 'Check that the paper matches this page.', ar: 'تحقق من مطابقة الورقة لهذه الصفحة.' },
+  },
+  voided: { icon: CROSS, title: { en: 'Voided prescription', ar: 'وصفة ملغاة' }, advice: DO_NOT_DISPENSE },
+  expired: {
+    icon: 'M12 7v5l3.5 2',
+    title: { en: 'Expired prescription', ar: 'وصفة منتهية الصلاحية' },
+    advice: DO_NOT_DISPENSE,
+  },
+  unknown: {
+    icon: CROSS,
+    title: { en: 'No prescription has this code', ar: 'لا توجد وصفة بهذا الرمز' },
+    advice: { en: 'Do not dispense. Try scanning again.', ar: 'لا تُصرف. حاول مسح الرمز مرة أخرى.' },
+  },
+};
 
 const escaped = text => String(text).replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 const isolated = text => `<bdi>${escaped(text)}</bdi>`;
-const both = ({ en, ar }) =>
-  `<span class="both"><span>${escaped(en)}</span><span lang="ar" dir="rtl">${escaped(ar)}</span></span>`;
-const fact = (en, ar, html) => `<dt>${both({ en, ar })}</dt><dd>${html}</dd>`;
-const timeOf = instant => `${instant.slice(0, 16).replace('T', ' ')} UTC`;
+const inBoth = layout => words =>
+  `<span class="${layout}"><span>${escaped(words.en)}</span> <span lang="ar" dir="rtl">${escaped(words.ar)}</span></span>`;
+const [sideBySide, stacked] = [inBoth('both'), inBoth('each')];
+const fact = (en, ar, html) => `<div><dt>${sideBySide({ en, ar })}</dt><dd>${html}</dd></div>`;
 
-const medicine = item =>
-  [
-    `<p><strong>${isolated(item.name)} ${isolated(item.dose)}</strong>`,
-    both(FORMS[item.form]),
-    both(FREQUENCIES[item.frequency]),
-    both({ en: `Days: ${item.duration_days}`, ar: `الأيام: ${item.duration_days}` }),
-    both({ en: `Quantity: ${item.quantity}`, ar: `الكمية: ${item.quantity}` }),
-    '</p>',
-  ].join('');
+function verdictOf(status) {
+  const { icon, title, advice } = VERDICTS[status];
+  return `<section class="verdict ${status}">
+<svg viewBox="0 0 24 24" aria-hidden="true"><circle cx="12" cy="12" r="10"/><path d="${icon}"/></svg>
+<h1>${stacked(title)}</h1><p>${stacked(advice)}</p></section>`;
+}
 
-export const pageOf = ({ status, prescriber, ...record }) => `<!doctype html>
+function medicinesOf(items) {
+  const note = (kind, words, layout) => (words ? `<p class="${kind}">${layout(words)}</p>` : '');
+  return wordingOf(items).map(
+    ({ step, directions, quantity, controlled }, index) => `<li>
+<h3>${isolated(items[index].name)} ${isolated(items[index].dose)}</h3>
+${note('step', step, stacked)}${note('directions', directions, stacked)}
+${note('quantity', quantity, sideBySide)}${note('controlled', controlled, stacked)}</li>`,
+  );
+}
+
+function endOf({ status, expires_at: expiresAt, voided_at: voidedAt, prescriber }) {
+  if (status === 'voided') return fact('Voided', 'وقت الإلغاء', timeIn(voidedAt, prescriber.timezone));
+  const label = status === 'valid' ? ['Valid until', 'سارية حتى'] : ['Expired', 'وقت الانتهاء'];
+  return fact(...label, timeIn(expiresAt, prescriber.timezone));
+}
+
+const documentOf = (title, body) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<title>${escaped(record.serial)}</title>
+<title>${escaped(title)}</title>
 <style>${STYLE}</style>
-<main>
-<h1 class="${status}">${both(VERDICTS[status])}</h1>
-<dl>
-${fact('Serial number', 'الرقم التسلسلي', isolated(record.serial))}
-${fact('Patient’s initials', 'الأحرف الأولى لاسم المريض', isolated(record.patient_initials))}
-${fact('Prescriber', 'الطبيب', isolated(prescriber.full_name))}
-${fact('Licence', 'الترخيص', isolated(`${prescriber.licence_number} (${prescriber.licence_country})`))}
-${fact('Signed', 'وقت التوقيع', timeOf(record.signed_at))}
-${status === 'voided' ? '' : fact('Valid until', 'سارية حتى', timeOf(record.expires_at))}
-</dl>
-<h2>${both({ en: 'Medicines', ar: 'الأدوية' })}</h2>
-${record.items.map(medicine).join('\n')}
-<dl>${fact('Signed file’s SHA-256', 'بصمة الملف الموقّع', `<code>${escaped(record.sha256)}</code>`)}</dl>
-<a href="../signing-certificate">${both({ en: 'Download the certificate', ar: 'تنزيل الشهادة' })}</a>
-</main>
+${body}
 </html>`;
+
+export const UNKNOWN_CODE_PAGE = documentOf(
+  VERDICTS.unknown.title.en,
+  `<main>${verdictOf('unknown')}</main>`,
+);
+
+export function pageOf(record) {
+  const { status, serial, prescriber } = record;
+  return documentOf(
+    `${VERDICTS[status].title.en} ${serial}`,
+    `<header>${sideBySide(record.clinic)}</header>
+<main>
+${verdictOf(status)}
+<dl>
+${fact('Serial number', 'الرقم التسلسلي', isolated(serial))}
+${fact('Patient’s initials', 'الأحرف الأولى لاسم المريض', isolated(record.patient_initials))}
+${endOf(record)}
+</dl>
+<h2>${sideBySide({ en: 'Medicines', ar: 'الأدوية' })}</h2>
+<ol class="${status === 'valid' ? 'current' : 'withdrawn'}">${medicinesOf(record.items).join('\n')}</ol>
+<h2>${sideBySide({ en: 'Prescriber', ar: 'الطبيب' })}</h2>
+<dl>
+${fact('Name', 'الاسم', isolated(prescriber.full_name))}
+${fact('Licence', 'الترخيص', isolated(`${prescriber.licence_number} (${prescriber.licence_country})`))}
+${fact('Signed', 'وقت التوقيع', timeIn(record.signed_at, prescriber.timezone))}
+${fact('Signed file’s SHA-256', 'بصمة الملف الموقّع', `<code>${record.sha256}</code>`)}
+</dl>
+</main>
+<footer>
+<p>${stacked({ en: 'This page does not show whether it was already dispensed.', ar: 'لا تبيّن هذه الصفحة إن كانت الوصفة قد صُرفت من قبل.' })}</p>
+<a href="../signing-certificate">${sideBySide({ en: 'Download the certificate', ar: 'تنزيل الشهادة' })}</a>
+</footer>`,
+  );
+}

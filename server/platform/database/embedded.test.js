@@ -8,7 +8,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { createClient } from '#test/client.js';
-import { openEmbeddedPool } from './embedded.js';
+import { openPglite } from './durable-pglite.js';
 
 const CLI = fileURLToPath(new URL('../../cli.js', import.meta.url));
 const KEY = 'an-operator-key-for-this-test';
@@ -43,14 +43,12 @@ test('a second process is refused, and a killed one loses nothing and blocks not
 });
 
 test('every commit is flushed to disk', async t => {
-  const pool = await openEmbeddedPool(join(folder, 'flushing'), console);
-  const client = await pool.connect();
-  await client.query('create table flushed (n integer)');
+  const database = await openPglite(fs.mkdtempSync(join(folder, 'flushing-')));
+  await database.query('create table flushed (n integer)');
   const fsync = t.mock.method(fs, 'fsyncSync');
   syncBuiltinESMExports();
-  for (let n = 0; n < 20; n++) await client.query('insert into flushed values ($1)', [n]);
+  for (let n = 0; n < 20; n++) await database.query('insert into flushed values ($1)', [n]);
   const flushes = fsync.mock.callCount();
-  client.release();
-  await pool.end();
+  await database.close();
   assert.ok(flushes >= 20, `${flushes} flushes for 20 commits`);
 });

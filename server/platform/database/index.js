@@ -1,7 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { StartError } from '../start-error.js';
-import { openPostgresPool } from './postgres.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
 
@@ -21,14 +20,7 @@ async function migrate(db) {
     });
 }
 
-async function openPool({ databaseUrl, dataDir }, log) {
-  if (databaseUrl) return openPostgresPool(databaseUrl, log);
-  const { openEmbeddedPool } = await import('./embedded.js');
-  return openEmbeddedPool(dataDir, log);
-}
-
-export async function openDatabase(settings, log) {
-  const pool = await openPool(settings, log);
+export async function openDatabase(pool) {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   try {
     await migrate(db);
@@ -36,5 +28,5 @@ export async function openDatabase(settings, log) {
     await db.destroy();
     throw error;
   }
-  return { db, pool };
+  return db;
 }

@@ -33,9 +33,7 @@ export async function readPage(query, { cursor, limit }, { by, order = 'asc' }) 
   }
 
   const rows = await page.execute().catch(error => {
-    // A value of the wrong type fails in PostgreSQL, or earlier in the embedded driver.
-    const fromCursor = cursor && (!error.code || error.code.startsWith(DATA_EXCEPTION));
-    throw fromCursor ? generalRefusals.invalid_cursor() : error;
+    throw cursor && error.code?.startsWith(DATA_EXCEPTION) ? generalRefusals.invalid_cursor() : error;
   });
   const items = rows.slice(0, limit);
   const keys = by.map(column => column.split('.').at(-1));

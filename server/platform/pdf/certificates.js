@@ -1,65 +1,61 @@
-// Certificates are issued on first use. Import this lazily: its libraries are slow to load.
-import 'reflect-metadata';
-import { webcrypto } from 'node:crypto';
-import * as x509 from '@peculiar/x509';
-import moment from 'moment-timezone';
+// Certificates are issued on first use, and their private keys are stored sealed.
+import { subtle, X509Certificate } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { DAY } from '#rules/time.js';
+import { afterCommit } from '../database/transact.js';
 
-const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const PLATFORM = { holder: 'platform', name: 'Telepsych signing authority' };
-const YEARS_VALID = 30;
-const { subtle } = webcrypto;
+const KEY_ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256' };
 
-async function issue({ clock, vault }, name, issuer) {
-  const keys = await subtle.generateKey(ALGORITHM, true, ['sign', 'verify']);
-  const subject = new x509.Name([{ CN: [{ utf8String: name }] }]);
-  const { digitalSignature, nonRepudiation, keyCertSign } = x509.KeyUsageFlags;
-  const certificate = await x509.X509CertificateGenerator.create({
-    subject,
-    issuer: issuer ? new x509.X509Certificate(issuer.certificate).subjectName : subject,
-    notBefore: moment(clock.now()).subtract(1, 'day').toDate(),
-    notAfter: moment(clock.now()).add(YEARS_VALID, 'years').toDate(),
-    signingAlgorithm: ALGORITHM,
-    publicKey: keys.publicKey,
-    signingKey: issuer?.key ?? keys.privateKey,
-    extensions: [
-      new x509.BasicConstraintsExtension(!issuer, undefined, true),
-      new x509.KeyUsagesExtension(issuer ? digitalSignature + nonRepudiation : keyCertSign, true),
-    ],
-  });
-  return {
-    certificate: Buffer.from(certificate.rawData),
-    sealed_key: vault.seal(Buffer.from(await subtle.exportKey('pkcs8', keys.privateKey))),
-  };
-}
+// A credential never changes, and opening one is a sixth of a PDF's time. Expiry lets an erased key go.
+const credentials = new LRUCache({ max: 5000, ttl: DAY, ttlAutopurge: true });
 
-async function credentialOf(context, { holder, name }, issuer) {
-  const { db, vault } = context;
-  const stored = db
+const selectHeldBy = ({ db }, ...holders) =>
+  db
     .selectFrom('certificates')
     .selectAll()
-    .where('holder', '=', holder)
-    .where('name', '=', name);
-  let row = await stored.executeTakeFirst();
-  if (!row) {
-    // When two first signings race, both go on with the row that won.
-    await db
-      .insertInto('certificates')
-      .values({ holder, name, ...(await issue(context, name, issuer)) })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    row = await stored.executeTakeFirstOrThrow();
-  }
-  const key = await subtle.importKey('pkcs8', vault.unseal(row.sealed_key), ALGORITHM, false, ['sign']);
-  return { key, certificate: new Uint8Array(row.certificate) };
+    .where(({ or, and }) => or(holders.map(holder => and(holder))));
+
+// Copied, because a small Buffer is a view of a shared pool, all of which would travel to the worker.
+const opened = async ({ vault }, row) => ({
+  certificate: new Uint8Array(row.certificate),
+  privateKey: await subtle.importKey('pkcs8', vault.unseal(row.sealed_key), KEY_ALGORITHM, false, ['sign']),
+});
+
+async function issueTo(context, holder, issuerRow) {
+  const { issueCertificate } = await import('./issue.js');
+  const issuer = issuerRow && (await opened(context, issuerRow));
+  const keys = await subtle.generateKey(KEY_ALGORITHM, true, ['sign', 'verify']);
+  const certificate = await issueCertificate(holder.name, keys, context.clock.now(), issuer);
+  const privateKey = Buffer.from(await subtle.exportKey('pkcs8', keys.privateKey));
+  // When two first signings race, both go on with the row that won.
+  await context.db
+    .insertInto('certificates')
+    .values({ ...holder, certificate, sealed_key: context.vault.seal(privateKey) })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return selectHeldBy(context, holder).executeTakeFirstOrThrow();
 }
 
-/** Gives `{key, certificate, chain}` for `{holder, name}`, where `holder` is an id. */
+async function openCredential(context, signer) {
+  const rows = await selectHeldBy(context, PLATFORM, signer).execute();
+  const rowOf = ({ holder }) => rows.find(row => row.holder === holder);
+  const platform = rowOf(PLATFORM) ?? (await issueTo(context, PLATFORM));
+  const own = rowOf(signer) ?? (await issueTo(context, signer, platform));
+  return { ...(await opened(context, own)), chain: [new Uint8Array(platform.certificate)] };
+}
+
+/** Gives `{privateKey, certificate, chain}` for `{holder, name}`, where `holder` is an id. */
 export async function signingCredential(context, signer) {
-  const platform = await credentialOf(context, PLATFORM);
-  return { ...(await credentialOf(context, signer, platform)), chain: [platform.certificate] };
+  const key = `${signer.holder} ${signer.name}`;
+  const credential = credentials.get(key) ?? (await openCredential(context, signer));
+  // A rollback would take a new certificate with it.
+  afterCommit(context, () => credentials.set(key, credential));
+  return credential;
 }
 
 export async function platformCertificatePem(context) {
-  const { certificate } = await credentialOf(context, PLATFORM);
-  return `${new x509.X509Certificate(certificate).toString('pem')}\n`;
+  const row =
+    (await selectHeldBy(context, PLATFORM).executeTakeFirst()) ?? (await issueTo(context, PLATFORM));
+  return new X509Certificate(row.certificate).toString();
 }

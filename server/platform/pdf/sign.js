@@ -1,15 +1,16 @@
-/** Adds a PAdES signature in the name of `signer`, which is `{holder, name}`. Gives the new bytes. */
-export async function signPdf(context, bytes, signer) {
-  const [{ CryptoKeySigner, PDF }, { signingCredential }] = await Promise.all([
-    import('@libpdf/core'),
-    import('./certificates.js'),
-  ]);
-  const { key, certificate, chain } = await signingCredential(context, signer);
+import { CryptoKeySigner, PDF } from '@libpdf/core';
+
+// Room for two certificates under the longest name.
+const SIGNATURE_BYTES = 2048;
+
+/** Adds a PAdES signature over the whole file, and gives the new bytes. */
+export async function sign(bytes, { privateKey, certificate, chain }, signingTime) {
   const pdf = await PDF.load(new Uint8Array(bytes));
   const signed = await pdf.sign({
-    signer: new CryptoKeySigner(key, certificate, 'EC', 'ECDSA', chain),
+    signer: new CryptoKeySigner(privateKey, certificate, 'EC', 'ECDSA', chain),
     subFilter: 'ETSI.CAdES.detached',
-    signingTime: new Date(context.clock.now()),
+    estimatedSize: SIGNATURE_BYTES,
+    signingTime,
   });
-  return Buffer.from(signed.bytes);
+  return signed.bytes;
 }

@@ -9,20 +9,26 @@ export const RESYNC = 'resync';
 export async function openBus({ databaseUrl }, log) {
   const listeners = new EventEmitter().setMaxListeners(0);
   const deliver = (topic, payload) => listeners.emit(topic, payload);
-  const relay =
-    databaseUrl && (await openRelay(databaseUrl, { deliver, onRejoin: () => deliver(RESYNC), log }));
+  // While the relay was down, this server missed the others' announcements, and they missed ours.
+  const relay = databaseUrl
+    ? await openRelay(databaseUrl, { deliver, onRejoin: () => publish(RESYNC), log })
+    : null;
+
+  function publish(topic, payload) {
+    deliver(topic, payload);
+    relay?.send(topic, payload);
+  }
 
   return {
-    publish(topic, payload) {
-      deliver(topic, payload);
-      if (relay) relay.send(topic, payload);
-    },
+    publish,
+    /** Publishes to the other servers only. */
+    relay: (topic, payload) => relay?.send(topic, payload),
     /** Gives the function that unsubscribes. */
     subscribe(topic, listener) {
       listeners.on(topic, listener);
       return () => listeners.off(topic, listener);
     },
-    close: async () => relay && relay.close(),
+    close: async () => relay?.close(),
   };
 }
 

@@ -36,7 +36,7 @@ export const makeBatch = (context, { id } = {}) =>
     if (created) {
       const waiting = await lockAndRead(tx, { status: 'requested' });
       if (waiting.length === 0) throw bankRefusals.no_payouts_waiting();
-      for (const payout of waiting) await markSent(tx, payout, batch.id);
+      for (const payout of waiting) await markSent(tx, payout, batch);
       await audit(tx, 'payout_batch.made', batch.id);
     }
     return readBatch(tx, batch.id);
@@ -52,6 +52,7 @@ export async function readBatchFile(context, batchId, version) {
     .where('batch_id', '=', batch.id)
     .orderBy('payouts.position')
     .execute();
+  if (payouts.some(payout => !payout.sealed_iban)) throw bankRefusals.batch_file_erased();
   await audit(context, 'payout_batch.downloaded', batch.id);
   const withIban = row => ({ ...row, iban: context.vault.unseal(row.sealed_iban).toString() });
   return writeTransferFile(batch, payouts.map(withIban), version);

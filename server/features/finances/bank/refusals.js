@@ -11,8 +11,13 @@ export const bankRefusals = defineRefusals({
     en: 'No payout is waiting for a batch.',
     ar: 'لا توجد سحوبات تنتظر الإرسال.',
   },
+  batch_file_erased: {
+    status: 409,
+    en: 'This file can no longer be made: a payee in it has had their bank details erased.',
+    ar: 'لم يعد إنشاء هذا الملف ممكنًا، فقد مُحيت البيانات البنكية لأحد المستفيدين فيه.',
+  },
   not_a_bank_file: {
-    en: 'This is not a complete pain.002 status report or camt.053 statement. Nothing was changed.',
-    ar: 'هذا الملف ليس تقرير حالة pain.002 كاملًا ولا كشف حساب camt.053. لم يتغيّر شيء.',
+    en: 'This is not a complete pain.002 status report or camt.053 statement, saved as UTF-8. Nothing was changed.',
+    ar: 'هذا الملف ليس تقرير حالة pain.002 كاملًا ولا كشف حساب camt.053 بترميز UTF-8. لم يتغيّر شيء.',
   },
 });

@@ -1,8 +1,8 @@
 create table providers (
   id uuid primary key,
   full_name text not null,
-  email text not null unique check (email = lower(email)),
-  password_hash text not null,
+  email text unique check (email = lower(email)),
+  password_hash text,
   -- The licence columns are null for staff who only review.
   specialty text check (specialty in ('psychologist', 'therapist', 'psychiatrist')),
   licence_number text,
@@ -17,9 +17,12 @@ create table providers (
   timezone text not null,
   created_at timestamptz not null,
   -- Set by a deletion request: no sign-in, listing or booking from then on.
-  closed_at timestamptz
+  closed_at timestamptz,
+  -- Erasure empties the row and keeps it, since records and the ledger name their author.
+  check (closed_at is not null or num_nonnulls(email, password_hash) = 2)
 );
 create index on providers (full_name, id);
+create index on providers (id) where is_reviewer is true;
 create index on providers (licence_ends_at) where status = 'approved';
 
 create table licence_submissions (
@@ -62,3 +65,16 @@ create table reset_codes (
   attempts integer not null,
   expires_at timestamptz not null
 );
+
+-- Servers cache sign-ins. These rows tell them of a change whose announcement was lost.
+create table account_changes (provider_id uuid not null, at timestamptz not null default clock_timestamp());
+
+create function note_account_change() returns trigger language plpgsql as $$
+begin
+  insert into account_changes (provider_id) values ((to_jsonb(old) ->> tg_argv[0])::uuid);
+  return null;
+end $$;
+create trigger changes_are_noted after update on providers
+  for each row execute function note_account_change('id');
+create trigger changes_are_noted after delete on sign_ins
+  for each row execute function note_account_change('provider_id');

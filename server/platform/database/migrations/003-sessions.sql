@@ -20,6 +20,9 @@ create table care_links (
   search_name text collate "C" not null,
   pinned boolean not null default false,
   unpinned boolean not null generated always as (not pinned) stored,
+  -- The start of the latest session with a note. Kept beside the pin, so that two notes written at once
+  -- decide the pin in turn.
+  latest_noted_start timestamptz,
   primary key (provider_id, patient_id),
   foreign key (patient_id, search_name) references patients (id, search_name) on update cascade
 );

@@ -17,35 +17,59 @@ create table bank_accounts (
   position bigint generated always as identity,
   provider_id uuid not null references providers,
   holder_name text not null,
-  sealed_iban bytea not null,
-  iban_fingerprint text not null,
+  -- Null once erased. The row stays, since payouts refer to it.
+  sealed_iban bytea,
+  iban_fingerprint text,
   letter_path text,
   status text not null default 'pending' check (status in ('pending', 'verified', 'rejected', 'replaced')),
   rejection_reason text,
   reviewer_id uuid references providers check (reviewer_id <> provider_id),
   created_at timestamptz not null,
   reviewed_at timestamptz,
-  unique (provider_id, id)
+  unique (provider_id, id),
+  check (sealed_iban is not null or status = 'replaced')
 );
+create index on bank_accounts (provider_id, position);
 create unique index one_current_bank_account on bank_accounts (provider_id) where status <> 'replaced';
 create index on bank_accounts (position) where status = 'pending';
+
+-- The paying account is copied in, so that a batch's file survives a change of settings.
+create table payout_batches (
+  id uuid primary key,
+  position bigint generated always as identity,
+  payer_name text not null,
+  payer_iban text not null,
+  payer_bic text,
+  created_at timestamptz not null
+);
+create trigger append_only before update or delete or truncate on payout_batches
+  for each statement execute function refuse_change();
 
 create table payouts (
   id uuid primary key,
   position bigint generated always as identity,
-  provider_id uuid not null,
-  bank_account_id uuid not null,
+  provider_id uuid not null references providers,
+  -- Null where the operator paid by hand, to no account of ours and in no batch.
+  bank_account_id uuid,
+  batch_id uuid references payout_batches,
   amount_minor bigint not null check (amount_minor > 0),
   currency text not null,
   status text not null default 'requested' check (status in ('requested', 'processing', 'paid', 'failed')),
   failure_reason text check ((failure_reason is not null) = (status = 'failed')),
   requested_at timestamptz not null,
+  sent_at timestamptz,
   paid_at timestamptz,
   failed_at timestamptz,
-  foreign key (provider_id, bank_account_id) references bank_accounts (provider_id, id)
+  foreign key (provider_id, bank_account_id) references bank_accounts (provider_id, id),
+  check (bank_account_id is not null or paid_at is not null),
+  check ((sent_at is null) = (batch_id is null))
 );
 create index on payouts (provider_id, position);
 create index on payouts (provider_id, currency) where status in ('requested', 'processing');
+create index on payouts (position) where status in ('requested', 'processing');
+create index on payouts (batch_id) where batch_id is not null;
+create trigger one_batch_only before update of batch_id on payouts
+  for each row when (old.batch_id is not null) execute function refuse_change();
 
 create domain book_account as text
   check (value in ('bank', 'prepayments', 'refunds_due', 'provider', 'commission', 'in_transit'));
@@ -70,20 +94,30 @@ create table journal (
     case when credit = 'provider' then amount_minor when debit = 'provider' then -amount_minor else 0 end
   ) stored,
   -- In the provider's zone at the time, so that moving zone never changes a past month.
-  month text not null,
+  month text,
   available_at timestamptz not null,
   created_at timestamptz not null,
   constraint each_event_once unique (subject_id, event),
   check ((kind is not null) = ('provider' in (debit, credit))),
-  check (num_nonnulls(session_id, payout_id) = 1)
+  check (kind is null or month is not null),
+  constraint one_subject check (num_nonnulls(session_id, payout_id) = (event <> 'debt_written_off')::integer)
 );
 create unique index one_fee_per_session on journal (session_id) where kind = 'fee';
 create index on journal (session_id);
 create index on journal (payout_id) where payout_id is not null;
+-- Every mix of the ledger's filters reads one page and no more.
 create index on journal (provider_id, position) where kind is not null;
 create index on journal (provider_id, kind, position) where kind is not null;
 create index on journal (provider_id, month, position) where kind is not null;
-create index on journal (provider_id, currency, available_at) where kind is not null;
+create index on journal (provider_id, month, kind, position) where kind is not null;
+create index on journal (provider_id, currency, position) where kind is not null;
+create index on journal (provider_id, currency, kind, position) where kind is not null;
+create index on journal (provider_id, currency, month, position) where kind is not null;
+create index on journal (provider_id, currency, month, kind, position) where kind is not null;
+create index held_entries on journal (provider_id, currency, available_at) include (provider_minor)
+  where available_at > created_at;
+-- For the export. A B-tree would tempt the planner to read a quiet provider's ledger through everyone's postings.
+create index on journal using brin (position);
 create trigger append_only before update or delete or truncate on journal
   for each statement execute function refuse_change();
 
