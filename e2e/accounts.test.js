@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { accountRefusals } from '#rules/accounts/refusals.js';
 import { DAY, SECOND } from '#rules/time.js';
 import { clinicForTests, PASSWORD } from '#test/clinic.js';
 import { LANGUAGES, openApp } from './support/browser.js';
@@ -35,7 +36,7 @@ for (const language of LANGUAGES) {
     assert.equal(await app.control(t('back')).count(), 0);
     assert.equal((await queuedLicence(email)).licence_country, 'SA');
 
-    await app.tap(t('account:signOut'));
+    await app.tap(t('settings:signOut'));
     await app.see(t('account:welcome.title'));
   });
 
@@ -63,7 +64,6 @@ for (const language of LANGUAGES) {
     await app.tap(t('account:licence.submit'));
     await app.see(t('account:status.pending_review.title'));
 
-    await desk.page.reload();
     await desk.tapText(name);
     await desk.see('SA-2002');
     await desk.tap(t('review:approve'));
@@ -71,49 +71,49 @@ for (const language of LANGUAGES) {
     await app.control(t('tabs.Today'), 'tab').waitFor();
     assert.equal((await provider.get('/me')).status, 'approved');
   });
+
+  test(`a mailed code sets a new password, and a wrong code does not (${language})`, async context => {
+    const { email } = await clinic.pendingProvider();
+    const password = 'another long password';
+    const app = await open(context, { language });
+    const { t } = app;
+
+    await app.tap(t('account:forgotPassword'));
+    await app.see(t('account:reset.hint'));
+    await app.fill(t('account:email'), email);
+    await app.tap(t('account:reset.send'));
+    await app.fill(t('account:reset.code'), '1234');
+    await app.fill(t('account:reset.newPassword'), password);
+    await app.tap(t('account:reset.save'));
+    await app.see(accountRefusals.reset_code_invalid().textIn(language));
+    await app.picture('reset-password');
+
+    const { items } = await clinic.stranger.get('/demo/mail');
+    const [code] = items.find(mail => mail.to === email).text.match(/\d{10}/);
+    await app.fill(t('account:reset.code'), code);
+    await app.tap(t('account:reset.save'));
+    await app.see(t('account:welcome.title'));
+    await app.signIn({ email, password: PASSWORD });
+    await app.see(accountRefusals.wrong_credentials().textIn(language));
+    await app.signIn({ email, password });
+    await app.see(t('account:status.pending_review.title'));
+  });
+
+  test(`a suspended provider sees booked sessions and sends a renewal (${language})`, async context => {
+    const provider = await clinic.provider({ licence_expiry: dateInDays(1) });
+    await clinic.pay(await clinic.book(provider, { inMinutes: 5 * 24 * 60 }));
+    await clinic.advance((3 * DAY) / SECOND);
+    const app = await open(context, { language, as: provider });
+    const { t } = app;
+
+    await app.see(t('account:status.suspended.title'));
+    await app.see('Omar Farouk');
+    await app.picture('licence-suspended');
+    await app.tap(t('account:status.suspended.action'));
+    await app.fill(t('account:licence.expiry'), dateInDays(400));
+    await attachAndSubmit(app);
+
+    await app.see(t('account:renewal.pending'));
+    assert.equal((await queuedLicence(provider.email)).status, 'suspended');
+  });
 }
-
-test('a mailed code sets a new password, and a wrong code does not', async context => {
-  const { email } = await clinic.pendingProvider();
-  const password = 'another long password';
-  const app = await open(context);
-  const { t } = app;
-
-  await app.tap(t('account:forgotPassword'));
-  await app.see(t('account:reset.hint'));
-  await app.fill(t('account:email'), email);
-  await app.tap(t('account:reset.send'));
-  await app.fill(t('account:reset.code'), '1234');
-  await app.fill(t('account:reset.newPassword'), password);
-  await app.tap(t('account:reset.save'));
-  await app.see('This code is wrong');
-  await app.picture('reset-password');
-
-  const { items } = await clinic.stranger.get('/demo/mail');
-  const [code] = items.find(mail => mail.to === email).text.match(/\d{10}/);
-  await app.fill(t('account:reset.code'), code);
-  await app.tap(t('account:reset.save'));
-  await app.see(t('account:welcome.title'));
-  await app.signIn({ email, password: PASSWORD });
-  await app.see('The email or password is not right.');
-  await app.signIn({ email, password });
-  await app.see(t('account:status.pending_review.title'));
-});
-
-test('a suspended provider sees booked sessions and sends a renewal', async context => {
-  const provider = await clinic.provider({ licence_expiry: dateInDays(1) });
-  await clinic.pay(await clinic.book(provider, { inMinutes: 5 * 24 * 60 }));
-  await clinic.advance((3 * DAY) / SECOND);
-  const app = await open(context, { as: provider });
-  const { t } = app;
-
-  await app.see(t('account:status.suspended.title'));
-  await app.see('Omar Farouk');
-  await app.picture('licence-suspended');
-  await app.tap(t('account:status.suspended.action'));
-  await app.fill(t('account:licence.expiry'), dateInDays(400));
-  await attachAndSubmit(app);
-
-  await app.see(t('account:renewal.pending'));
-  assert.equal((await queuedLicence(provider.email)).status, 'suspended');
-});

@@ -59,6 +59,8 @@ for (const language of LANGUAGES) {
     await app.see(t('call:phase.together'));
     await clinic.advance(30 * 60);
     await app.tap(t('call:end'));
+    await app.see(t('notes:text'));
+    await app.tap(t('back'));
     await app.see(t('sessions:facts.together'));
 
     await app.tapText(names.patient);

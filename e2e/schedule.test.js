@@ -41,10 +41,56 @@ for (const language of LANGUAGES) {
     );
 
     await app.tap(t('close'));
+    await app.picture('schedule-discard');
+    await app.tap(t('leave.stay'));
+    assert.equal(await app.page.getByLabel(t('schedule:startTime')).inputValue(), '11:00');
+    await app.tap(t('close'));
+    await app.tap(t('leave.confirm'));
     await app.page.getByRole('button', { name: `${t('remove')}:` }).click();
     await app.tap(t('remove'));
     await app.see(t('schedule:empty'));
     await app.close();
+  });
+
+  test(`a bad value gets its message beside its field, and stays (${language})`, async context => {
+    const app = await openApp(clinic, { language, as: await clinic.provider({ language }) });
+    context.after(app.close);
+    const { t } = app;
+    const field = label => app.page.getByLabel(t(label), { exact: true });
+    async function expectBeside(label, refusal) {
+      const message = app.page.getByText(refusal.textIn(language), { exact: true });
+      const frame = app.page
+        .locator('div')
+        .filter({ has: field(label) })
+        .filter({ has: message })
+        .last();
+      await frame.waitFor();
+      assert.equal(await frame.locator('input').count(), 1);
+    }
+
+    await app.tab('Schedule');
+    await app.tap(t('schedule:addRule'));
+    await app.tap(t('schedule:days.1'), 'radio');
+    await app.fill(t('schedule:endTime'), '10:20');
+    await app.fill(t('schedule:price'), '٢٠٠');
+    await app.tap(t('save'));
+    await expectBeside('schedule:endTime', scheduleRefusals.rule_not_multiple({ minutes: 60 }));
+    await app.fill(t('schedule:price'), '0');
+    await expectBeside('schedule:price', scheduleRefusals.price_missing());
+    assert.equal(await field('schedule:endTime').inputValue(), '10:20');
+    await app.tap(t('close'));
+    await app.tap(t('leave.confirm'));
+
+    await app.tap(t('schedule:addBlock'));
+    await app.tap(t('schedule:setTimes'), 'radio');
+    await app.fill(t('schedule:endTime'), '08:00');
+    await app.tap(t('save'));
+    await expectBeside('schedule:endTime', scheduleRefusals.end_before_start());
+    // A time that whole days hide no longer stands in the way.
+    await app.fill(t('schedule:endTime'), '');
+    await app.tap(t('schedule:wholeDays'), 'radio');
+    await app.tap(t('save'));
+    await app.see(t('schedule:blockAdded'));
   });
 
   test(`a refused block lists its sessions, and a free day is blocked (${language})`, async () => {
@@ -62,7 +108,7 @@ for (const language of LANGUAGES) {
     }
 
     await app.tab('Schedule');
-    const onGrid = app.page.getByRole('button', { name: /^Omar Farouk, / }).first();
+    const onGrid = app.page.getByRole('button', { name: /^[\d:]+ Omar Farouk, / }).first();
     await onGrid.waitFor();
     await app.tap(t('schedule:addBlock'));
     await app.fill(t('schedule:reason'), 'Conference');
@@ -75,6 +121,9 @@ for (const language of LANGUAGES) {
     await app.picture('schedule');
     await app.tap(t('schedule:previousWeek'));
     await onGrid.waitFor({ state: 'detached' });
+    await app.tap(t('schedule:thisWeek'));
+    await onGrid.click();
+    await app.see(t('sessions:openPatient'));
     await app.close();
   });
 

@@ -1,22 +1,34 @@
-// Makes the README's pictures from the demo's sample clinic.
+// Makes the docs' pictures from the tour of the sample clinic. With ALL=1, it pictures every stop.
 import { test } from 'node:test';
-import { clinicForTests } from '#test/clinic.js';
-import { LANGUAGES, openApp } from './support/browser.js';
+import { LANGUAGES } from './support/browser.js';
+import { LEGS, takeTour } from './support/tour.js';
 
-const clinic = clinicForTests({ empty: false });
+const { SCREENSHOTS, ALL } = process.env;
+const IN_THE_DOCS = [
+  'today',
+  'schedule',
+  'call',
+  'notes',
+  'patient',
+  'prescription-editor',
+  'prescription-review',
+  'chat',
+  'finances',
+  'payout',
+];
 
-for (const language of LANGUAGES) {
-  test(`pictures (${language})`, async context => {
-    const app = await openApp(clinic, { language, as: clinic.signIns[0] });
-    context.after(app.close);
-    await app.see(app.t('today:next'));
-    await app.picture('today');
-    await app.tab('Finances');
-    await app.see(/SAR/);
-    await app.picture('finances');
-    await app.tab('Patients');
-    await app.tapText(app.t('patients:sex.female'));
-    await app.control(app.t('prescriptions:new')).waitFor();
-    await app.picture('patient');
-  });
+function scrollToTop() {
+  document.activeElement.blur();
+  document.querySelectorAll('div').forEach(box => (box.scrollTop = 0));
 }
+
+async function takePictures(language) {
+  async function picture(stop, page) {
+    if (!ALL && !IN_THE_DOCS.includes(stop)) return;
+    await page.evaluate(scrollToTop);
+    await page.screenshot({ path: `${SCREENSHOTS}/${stop}-${language}.png` });
+  }
+  await takeTour(language, picture, ALL ? undefined : [LEGS.day, LEGS.record, LEGS.money]);
+}
+
+test('pictures', () => Promise.all(LANGUAGES.map(takePictures)));

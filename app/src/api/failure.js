@@ -19,6 +19,8 @@ export class Failure extends Error {
 export const failureFrom = (refusal, status = refusal.status) =>
   new Failure(status, describeRefusal(refusal, i18n.language));
 
+export const notSignedIn = () => failureFrom(generalRefusals.not_signed_in());
+
 /** Something to show for any error at all. */
 export function toFailure(error) {
   if (error instanceof Failure) return error;

@@ -1,7 +1,19 @@
 // What the hooks in services/ are built on. A query's key starts with its path's first segment, its "resource".
-import { QueryClient, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { watchForeground } from '@device/foreground';
+import { onConnectionChange } from '@store/connection';
 import { DAY, SECOND } from '#rules/time.js';
 import { api } from './client';
+
+onlineManager.setEventListener(onConnectionChange);
+focusManager.setEventListener(watchForeground);
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -22,10 +34,28 @@ export const keyOf = (path, params = {}) => [path.split('/')[1], path, params];
 export const refetchResources = (...resources) =>
   Promise.all(resources.map(resource => queryClient.invalidateQueries({ queryKey: [resource] })));
 
-export const useRemote = (path, params, options) =>
-  useQuery({ queryKey: keyOf(path, params), queryFn: () => api.get(path, params), ...options });
+export const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
 
-const flattenPages = ({ pages }) => pages.flatMap(page => page.items);
+/** A session that a cached list shows must open offline too, since its notes are reached through it. */
+function findListedSession(path) {
+  const id = /^\/sessions\/([^/]+)$/.exec(path)?.[1];
+  if (!id) return undefined;
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['sessions', '/sessions'] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state: { data = [] } }) => (data.pages ? flattenPages(data) : data))
+    .find(session => session.id === id);
+}
+
+export const useRemote = (path, params, options) =>
+  useQuery({
+    queryKey: keyOf(path, params),
+    queryFn: () => api.get(path, params),
+    initialData: () => findListedSession(path),
+    initialDataUpdatedAt: 0,
+    ...options,
+  });
 
 /** A list that grows on demand. `data` is the items so far. */
 export const usePages = (path, params, options) =>
@@ -38,7 +68,7 @@ export const usePages = (path, params, options) =>
     ...options,
   });
 
-export async function fetchAll(path, params, cursor) {
+async function fetchAll(path, params, cursor) {
   const page = await api.get(path, { ...params, cursor, limit: 200 });
   return page.next_cursor ? [...page.items, ...(await fetchAll(path, params, page.next_cursor))] : page.items;
 }

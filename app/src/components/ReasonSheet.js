@@ -1,7 +1,7 @@
 import { FormikProvider } from 'formik';
 import { useForm } from '@hooks/useForm';
 import { withReason } from '#rules/fields.js';
-import { SubmitButton, TextField } from './form';
+import { SubmitButton, TextField, useDiscardQuestion } from './form';
 import { Sheet } from './ui';
 
 /** Confirms a step that needs a written reason. `onConfirm` gets `{reason}`; `children` say what will happen. */
@@ -14,11 +14,17 @@ export function ReasonSheet({ title, label, confirm, onConfirm, onClose, childre
       onClose();
     },
   });
+  const { guarded, question } = useDiscardQuestion(form);
   return (
     <FormikProvider value={form}>
-      <Sheet title={title} onClose={onClose} footer={<SubmitButton variant="danger" title={confirm} />}>
+      <Sheet
+        title={title}
+        onClose={guarded(onClose)}
+        footer={<SubmitButton variant="danger" title={confirm} />}
+      >
         {children}
         <TextField name="reason" label={label} multiline />
+        {question}
       </Sheet>
     </FormikProvider>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@theme';
+import { NoConnectionStrip } from './StatusStrip';
 import { IconButton, Row, Stack, Text } from './ui';
 
 /** The white bar at the top of every screen. */
@@ -15,6 +16,7 @@ export function HeaderBar({ children }) {
           {children}
         </Row>
       </View>
+      <NoConnectionStrip />
     </View>
   );
 }

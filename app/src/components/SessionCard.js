@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 import { useProvider } from '@store/account';
+import { useOnline } from '@store/connection';
 import { colors, radius, space } from '@theme';
 import { isPractising } from '#rules/accounts/licence.js';
 import { isUnfinished, joinOpensAt, needsAction, whyNotJoin } from '#rules/sessions/moves.js';
@@ -29,6 +30,7 @@ export function JoinButton({ session, compact }) {
   const formats = useFormats();
   const provider = useProvider();
   const now = useNow();
+  const online = useOnline();
   if (!isPractising(provider) || !isUnfinished(session) || needsAction(session, now)) return null;
 
   const early = whyNotJoin(session, now) !== null;
@@ -40,7 +42,7 @@ export function JoinButton({ session, compact }) {
         compact={compact}
         icon="video-outline"
         title={t('join')}
-        disabled={early}
+        disabled={early || !online}
         onPress={() => navigation.navigate('Call', { sessionId: session.id })}
       />
       {early && (
@@ -48,6 +50,7 @@ export function JoinButton({ session, compact }) {
           {t('joinOpens', { time: opensToday ? formats.time(opensAt) : formats.dateTime(opensAt) })}
         </Hint>
       )}
+      {!early && !online && <Hint align="center">{t('joinOffline')}</Hint>}
     </Stack>
   );
 }

@@ -6,9 +6,16 @@ const [CAMERA, MICROPHONE] =
     ? [PERMISSIONS.IOS.CAMERA, PERMISSIONS.IOS.MICROPHONE]
     : [PERMISSIONS.ANDROID.CAMERA, PERMISSIONS.ANDROID.RECORD_AUDIO];
 
+// From Android 12, a call without this ignores a Bluetooth headset and plays aloud. Refusing it stops nothing.
+const HEADSET = Platform.OS === 'android' ? [PERMISSIONS.ANDROID.BLUETOOTH_CONNECT] : [];
+
+const ACCESS = { [RESULTS.GRANTED]: 'granted', [RESULTS.UNAVAILABLE]: 'unavailable' };
+
+/** The `camera` and the `microphone` are each `granted`, `denied` or `unavailable`. */
 export async function askCallPermissions() {
-  const results = await requestMultiple([CAMERA, MICROPHONE]);
-  return { camera: results[CAMERA] === RESULTS.GRANTED, microphone: results[MICROPHONE] === RESULTS.GRANTED };
+  const results = await requestMultiple([CAMERA, MICROPHONE, ...HEADSET]);
+  const accessTo = permission => ACCESS[results[permission]] ?? 'denied';
+  return { camera: accessTo(CAMERA), microphone: accessTo(MICROPHONE) };
 }
 
 export const showPermissionSettings = () => openSettings('application');

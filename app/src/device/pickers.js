@@ -2,10 +2,16 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
+// A provider of files may give neither name nor type, and React Native cannot send a part without them.
+function picked({ uri, name, type, size }) {
+  const part = { uri, name: name ?? 'file', type: type ?? 'application/octet-stream' };
+  return { name: part.name, size, part };
+}
+
 export async function pickDocument() {
   try {
-    const [{ uri, name, type, size }] = await pick({ type: [types.pdf, types.images] });
-    return { name, size, part: { uri, name, type } };
+    const [file] = await pick({ type: [types.pdf, types.images] });
+    return picked(file);
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;
@@ -22,5 +28,5 @@ export async function pickImage() {
   if (result.didCancel) return null;
   if (result.errorCode) throw new Error(result.errorCode);
   const [{ uri, fileName: name, type, fileSize: size }] = result.assets;
-  return { name, size, part: { uri, name, type } };
+  return picked({ uri, name, type, size });
 }

@@ -3,6 +3,7 @@ import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Icon, Tappable, Text } from '@components/ui';
+import { UnreadCount } from '@components/UnreadCount';
 import { useDirection } from '@hooks/useDirection';
 import { colors, fonts, radius, shadows, size, space } from '@theme';
 
@@ -32,33 +33,37 @@ function Highlight({ index, width }) {
   );
 }
 
-function Tab({ name, active, onPress }) {
+function Tab({ name, active, unread, onPress }) {
   const { t } = useTranslation();
   const color = active ? colors.tealDeep : colors.secondary;
   return (
-    <Tappable
-      role="tab"
-      aria-selected={active}
-      label={t(`tabs.${name}`)}
-      style={styles.tab}
-      onPress={onPress}
-    >
-      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        align="center"
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={active && styles.activeLabel}
+    <View style={styles.slot}>
+      <Tappable
+        role="tab"
+        aria-selected={active}
+        label={t(`tabs.${name}`)}
+        accessibilityHint={unread > 0 ? t('chat:unread', { count: unread }) : undefined}
+        style={styles.tab}
+        onPress={onPress}
       >
-        {t(`tabs.${name}`)}
-      </Text>
-    </Tappable>
+        <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
+        <Text
+          variant="caption"
+          color={color}
+          align="center"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={active && styles.activeLabel}
+        >
+          {t(`tabs.${name}`)}
+        </Text>
+      </Tappable>
+      <UnreadCount count={unread} style={styles.unread} />
+    </View>
   );
 }
 
-export function FloatingTabBar({ state, navigation, insets }) {
+export function FloatingTabBar({ state, descriptors, navigation, insets }) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [width, setWidth] = useState(0);
 
@@ -79,6 +84,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
               key={key}
               name={name}
               active={index === state.index}
+              unread={descriptors[key].options.tabBarBadge}
               onPress={() => navigation.navigate(name)}
             />
           ))}
@@ -110,6 +116,7 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   tabs: { flex: 1, flexDirection: 'row' },
+  slot: { flex: 1 },
   tab: { flex: 1, alignItems: 'center' },
   highlight: {
     position: 'absolute',
@@ -121,5 +128,6 @@ const styles = StyleSheet.create({
     borderColor: colors.tintBorder,
     backgroundColor: colors.tint,
   },
+  unread: { position: 'absolute', top: 0, start: '60%', pointerEvents: 'none' },
   activeLabel: { fontFamily: fonts.semibold },
 });

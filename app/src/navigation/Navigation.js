@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { recordScreen } from '@device/crash-reports';
 import { hideSplash } from '@device/splash';
 import { useDirection } from '@hooks/useDirection';
 import { isSignedIn, useAccount } from '@store/account';
@@ -38,6 +39,7 @@ export function Navigation() {
       direction={useDirection()}
       documentTitle={PAGE_TITLE}
       onReady={hideSplash}
+      onStateChange={state => recordScreen(state.routes[state.index].name)}
     >
       <Screens.Navigator screenOptions={OPTIONS}>
         {Object.entries(screensFor(provider)).map(([name, component]) => (

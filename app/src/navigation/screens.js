@@ -1,6 +1,7 @@
 // Which screens exist for whom. The first of each set is where the app lands.
 import { licenceScreens, signedOutScreens } from '@screens/account';
 import { callScreens } from '@screens/call';
+import { chatScreens } from '@screens/chat';
 import { documentScreens } from '@screens/documents';
 import { financeScreens, FinancesTab } from '@screens/finances';
 import { noteScreens } from '@screens/notes';
@@ -19,6 +20,7 @@ import { tabAsScreen } from './tab-as-screen';
 const practiceScreens = {
   ...sessionScreens,
   ...callScreens,
+  ...chatScreens,
   ...patientScreens,
   ...noteScreens,
   ...planScreens,

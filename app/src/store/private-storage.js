@@ -1,14 +1,8 @@
 // An account's data on the device: in AsyncStorage, encrypted with its own key from the keychain.
 import { gcm } from '@noble/ciphers/aes.js';
-import {
-  bytesToHex,
-  bytesToUtf8,
-  hexToBytes,
-  managedNonce,
-  randomBytes,
-  utf8ToBytes,
-} from '@noble/ciphers/utils.js';
+import { bytesToHex, hexToBytes, managedNonce, randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Buffer } from 'buffer';
 import { keychain } from '@device/keychain';
 
 const prefixOf = accountId => `private.1.${accountId}.`;
@@ -36,7 +30,7 @@ export async function openPrivateStorage(accountId) {
   return {
     async getItem(name) {
       const sealed = await AsyncStorage.getItem(prefix + name);
-      return sealed && bytesToUtf8(cipher().decrypt(hexToBytes(sealed)));
+      return sealed && Buffer.from(cipher().decrypt(hexToBytes(sealed))).toString();
     },
     async setItem(name, text) {
       if (!wiped) await AsyncStorage.setItem(prefix + name, bytesToHex(cipher().encrypt(utf8ToBytes(text))));

@@ -1,3 +1,3 @@
 export { colors, tones } from './colors';
 export { radius, shadows, size, space } from './metrics';
-export { fonts, typeScale } from './type';
+export { fonts, mostScale, typeScale } from './type';

@@ -6,6 +6,9 @@ export const fonts = {
 
 const style = (fontSize, lineHeight, fontFamily) => ({ fontSize, lineHeight, fontFamily });
 
+/** Large type grows less than body text, as it does in the phones' own styles. */
+export const mostScale = { display: 1.4, headline: 1.5, title: 1.6, heading: 1.8 };
+
 export const typeScale = {
   display: style(28, 40, fonts.bold),
   headline: style(24, 34, fonts.bold),

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { api } from '../client';
 import { useAction, useRemote } from '../queries';
-import { enterAccount, keepProvider } from '../sign-in';
+import { enterAccount, keepProvider, signOut } from '../sign-in';
 import { publicApi } from '../transport';
 
 export const useSignIn = () =>
@@ -21,6 +21,10 @@ export const useLicenceSubmission = () =>
   useAction(licence => api.post('/me/licence', licence).then(keepProvider), ['me']);
 
 export const usePasswordChange = () => useAction(change => api.post('/me/password', change));
+
+/** The server has then ended every sign-in; this wipes the device too. */
+export const useDeletionRequest = () =>
+  useAction(request => api.post('/deletion-requests', request).then(signOut));
 
 /** Keeps the stored provider in step with the server's. */
 export function useAccountSync() {

@@ -1,3 +1,4 @@
 import { api } from '../client';
 
-export const fetchRoomToken = async sessionId => (await api.post(`/sessions/${sessionId}/call-token`)).token;
+/** Gives `{token, ice_servers, ice_transport_policy}`. */
+export const fetchRoomPass = sessionId => api.post(`/sessions/${sessionId}/call-token`);

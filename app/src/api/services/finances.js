@@ -1,3 +1,4 @@
+import { shareFile } from '@device/share';
 import { MINUTE } from '#rules/time.js';
 import { api } from '../client';
 import { useAction, usePages, useWholeList } from '../queries';
@@ -11,24 +12,29 @@ export const useEarnings = currency =>
 
 export const useLedgerEntries = filters => usePages('/ledger-entries', filters);
 
-/** Every entry of the session or payout that `entry` belongs to, newest first. */
-export const useRelatedEntries = ({ session_id, payout_id }) =>
-  useWholeList('/ledger-entries', session_id ? { session_id } : { payout_id });
+export const useSessionEntries = sessionId => useWholeList('/ledger-entries', { session_id: sessionId });
 
 export const statementPdfPath = (month, currency) => `/statements/${month}?currency=${currency}&format=pdf`;
 
 /** Read as bytes, since reading it as text would drop the byte order mark that Excel needs. */
-export async function fetchStatementCsv(month, currency) {
+async function shareStatementCsv({ month, currency }) {
   const bytes = await api.get(
     `/statements/${month}`,
     { currency, format: 'csv' },
     { responseType: 'arraybuffer', timeout: MINUTE },
   );
   const base64 = btoa(Array.from(new Uint8Array(bytes), byte => String.fromCharCode(byte)).join(''));
-  return { type: 'text/csv', extension: 'csv', base64 };
+  await shareFile({ type: 'text/csv', extension: 'csv', base64 }, `statement-${month}-${currency}`);
 }
 
+export const useShareStatementCsv = () => useAction(shareStatementCsv);
+
 export const usePayouts = () => usePages('/payouts');
+
+export const usePayout = id => useWholeList('/payouts', { id }, { select: ([payout]) => payout });
+
+/** Replaced accounts too, since old payouts went to them. */
+export const useBankAccounts = () => useWholeList('/bank-accounts');
 
 const currentAccount = accounts => accounts.find(account => account.status !== 'replaced') ?? null;
 

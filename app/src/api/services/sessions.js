@@ -7,7 +7,7 @@ export const useSession = sessionId => useRemote(`/sessions/${sessionId}`);
 export const useSessionsBetween = (from, to) =>
   useWholeList('/sessions', { from: from.toISOString(), to: to.toISOString() });
 
-export const useUnfinishedSessions = () => useWholeList('/sessions', { unfinished: true });
+export const useUnfinishedSessions = options => useWholeList('/sessions', { unfinished: true }, options);
 
 /** Newest first, of one patient or of all. */
 export const useSessionHistory = (patientId, limit) =>

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { colors, space } from '@theme';
 import { searchKey } from '#rules/text.js';
-import { Hint, Icon, inputBox, SearchInput, Sheet, Stack, Tappable, Text } from '../ui';
+import { Hint, Icon, SearchInput, Sheet, Stack, Tappable, Text } from '../ui';
 import { FieldFrame, useFormField } from './FieldFrame';
+import { PickerBox } from './PickerBox';
 
 const SEARCH_FROM = 15;
 
-export function OptionSheet({ title, options, value, onPick, onClose }) {
+function OptionSheet({ title, options, value, onPick, onClose }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const wanted = searchKey(search);
@@ -55,7 +56,6 @@ export function OptionSheet({ title, options, value, onPick, onClose }) {
 
 /** For many `{value, label, keywords?}` options, chosen in a sheet. */
 export function PickerField({ name, options, ...frame }) {
-  const { t } = useTranslation();
   const { value, error, setValue } = useFormField(name);
   const [open, setOpen] = useState(false);
   const chosen = options.find(option => option.value === value);
@@ -67,17 +67,7 @@ export function PickerField({ name, options, ...frame }) {
 
   return (
     <FieldFrame {...frame} error={error}>
-      <Tappable
-        label={frame.label}
-        accessibilityValue={{ text: chosen?.label }}
-        style={inputBox}
-        onPress={() => setOpen(true)}
-      >
-        <Stack grow>
-          <Text color={chosen ? colors.ink : colors.secondary}>{chosen?.label ?? t('choose')}</Text>
-        </Stack>
-        <Icon name="chevron-down" color={colors.secondary} />
-      </Tappable>
+      <PickerBox label={frame.label} chosen={chosen?.label} onPress={() => setOpen(true)} />
       {open && (
         <OptionSheet
           title={frame.label}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { textDirectionProps } from '@device/direction';
+import { scalingType } from '@device/text-size';
 import { useDirection } from '@hooks/useDirection';
 import { colors, radius, size, space, typeScale } from '@theme';
 import { Icon } from './Icon';
@@ -81,7 +82,7 @@ export function SearchInput({ label, ...props }) {
 const styles = StyleSheet.create({
   // The box shows focus, in place of the browser's ring.
   input: {
-    ...typeScale.body,
+    ...scalingType(typeScale.body),
     flex: 1,
     minWidth: 0,
     paddingVertical: space.md,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '@device/text-size';
 import { colors, radius, space } from '@theme';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
@@ -11,19 +12,21 @@ export const IconTile = ({ name, color }) => (
   </View>
 );
 
-/** A line of a card or a menu. With `onPress` it ends in an arrow. */
+/** A line of a card or a menu. With `onPress` it ends in an arrow. Large text takes the room of `icon` and `trailing`. */
 export function ListRow({ icon, leading, title, subtitle, trailing, own, onPress, ...props }) {
+  const cramped = useCramped();
   const Box = onPress ? Tappable : View;
   return (
     <Box onPress={onPress} style={styles.row} {...props}>
-      {icon ? <IconTile name={icon} /> : leading}
+      {icon ? !cramped && <IconTile name={icon} /> : leading}
       <Stack gap="none" grow>
         <Text variant="strong" own={own}>
           {title}
         </Text>
         {Boolean(subtitle) && <Hint>{subtitle}</Hint>}
+        {trailing && cramped && <Row style={styles.under}>{trailing}</Row>}
       </Stack>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && !cramped && <View style={styles.trailing}>{trailing}</View>}
       {onPress && <Icon name="chevron-right" color={colors.secondary} />}
     </Box>
   );
@@ -51,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.tint,
   },
+  under: { paddingTop: space.xs },
   trailing: { maxWidth: '45%' },
   value: { flexShrink: 1 },
 });

@@ -4,20 +4,31 @@ import { Button, Fact } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { countryName } from './countries';
 
-export function LicenceFacts({ licence }) {
+/** A licence's details in words, each as Fact's props. */
+export function useLicenceFacts(licence) {
   const { t, i18n } = useTranslation('account');
   const formats = useFormats();
+  return [
+    { label: t('licence.fullName'), value: licence.full_name, own: true },
+    { label: t('licence.specialty'), value: t(`common:specialty.${licence.specialty}`) },
+    { label: t('licence.number'), value: licence.licence_number, own: true },
+    { label: t('licence.country'), value: countryName(licence.licence_country, i18n.language) },
+    { label: t('licence.expiry'), value: formats.on(licence.licence_expiry) },
+  ];
+}
+
+export function LicenceFacts({ licence }) {
+  const { t } = useTranslation('account');
+  const facts = useLicenceFacts(licence);
   const navigation = useNavigation();
   const openDocument = () =>
     navigation.navigate('Document', { path: licence.licence_doc_path, title: t('licence.document') });
 
   return (
     <>
-      <Fact label={t('licence.fullName')} value={licence.full_name} own />
-      <Fact label={t('licence.specialty')} value={t(`common:specialty.${licence.specialty}`)} />
-      <Fact label={t('licence.number')} value={licence.licence_number} own />
-      <Fact label={t('licence.country')} value={countryName(licence.licence_country, i18n.language)} />
-      <Fact label={t('licence.expiry')} value={formats.on(licence.licence_expiry)} />
+      {facts.map(fact => (
+        <Fact key={fact.label} {...fact} />
+      ))}
       <Button
         compact
         variant="tinted"

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useAccountSync } from '@api/services/account';
-import { signOut } from '@api/sign-in';
 import { LanguageButton } from '@components/LanguageButton';
 import { PlacesMenu } from '@components/PlacesMenu';
 import { Screen } from '@components/Screen';
 import { Button, Card, Empty, Notice, Page } from '@components/ui';
 import { useProvider } from '@store/account';
-import { ask } from '@store/overlays';
 import { hasPractice, isPractising } from '#rules/accounts/licence.js';
 import { LicenceFacts } from './LicenceFacts';
 import { SuspendedPractice } from './SuspendedPractice';
+import { WaysOut } from './WaysOut';
 
 const LOOKS = {
   pending_review: { icon: 'timer-sand', button: 'outlined' },
@@ -26,12 +25,6 @@ export function LicenceStatus({ navigation }) {
 
   const { status, submission } = provider;
   const renewalWaits = hasPractice(provider) && submission?.status === 'pending';
-
-  async function leave() {
-    const question = { title: t('signOut'), body: t('signOutBody'), confirm: t('signOut'), danger: true };
-    // Only someone with a practice can have drafts to lose.
-    if (!hasPractice(provider) || (await ask(question))) await signOut();
-  }
 
   const actions = (
     <>
@@ -68,9 +61,7 @@ export function LicenceStatus({ navigation }) {
         <Card title={t('licence.title')}>
           <LicenceFacts licence={provider} />
         </Card>
-        {!isPractising(provider) && (
-          <Button variant="plain" icon="logout" title={t('signOut')} onPress={leave} />
-        )}
+        {!isPractising(provider) && <WaysOut provider={provider} />}
       </Page>
     </Screen>
   );

@@ -4,6 +4,12 @@ import { useUnfinishedSessions } from '@api/services/sessions';
 import { Avatar, Card, Hint, ListRow, Loaded } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 
+const STILL_OPEN = [
+  { screen: 'Patients', icon: 'account-multiple-outline', title: 'common:tabs.Patients' },
+  { screen: 'Finances', icon: 'wallet-outline', title: 'common:tabs.Finances' },
+  { screen: 'Team', icon: 'account-group-outline', title: 'team:form.title' },
+];
+
 /** What a suspended provider still reaches, in place of Home. */
 export function SuspendedPractice() {
   const { t } = useTranslation('account');
@@ -29,16 +35,9 @@ export function SuspendedPractice() {
         </Loaded>
       </Card>
       <Card>
-        <ListRow
-          icon="account-multiple-outline"
-          title={t('common:tabs.Patients')}
-          onPress={() => navigation.navigate('Patients')}
-        />
-        <ListRow
-          icon="wallet-outline"
-          title={t('common:tabs.Finances')}
-          onPress={() => navigation.navigate('Finances')}
-        />
+        {STILL_OPEN.map(({ screen, icon, title }) => (
+          <ListRow key={screen} icon={icon} title={t(title)} onPress={() => navigation.navigate(screen)} />
+        ))}
       </Card>
     </>
   );

@@ -8,12 +8,14 @@ const namesOf = (code, language) => [NAMES[language][code] ?? code].flat();
 
 export const countryName = (code, language) => namesOf(code, language)[0];
 
-/** Each can be found by any of its names, in either language. */
+/** Lets a country be found by any of its names, in either language. */
+export const countryKeywords = code => [...namesOf(code, 'en'), ...namesOf(code, 'ar')].join(' ');
+
 export const countryOptions = language =>
   Object.keys(NAMES.en)
     .map(code => ({
       value: code,
       label: countryName(code, language),
-      keywords: [...namesOf(code, 'en'), ...namesOf(code, 'ar')].join(' '),
+      keywords: countryKeywords(code),
     }))
     .sort((one, other) => one.label.localeCompare(other.label, language));

@@ -1,47 +1,64 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@api/services/sessions';
 import { Screen } from '@components/Screen';
-import { Button, Empty, Page, Skeleton } from '@components/ui';
+import { Button, Empty, Loaded, Page, Skeleton } from '@components/ui';
 import { askCallPermissions, showPermissionSettings } from '@device/call-permissions';
 import { LiveCall } from './LiveCall';
 
-const readPermissions = () => askCallPermissions().catch(() => ({ camera: false, microphone: false }));
+const readAccess = () => askCallPermissions().catch(() => ({ camera: 'denied', microphone: 'denied' }));
+
+const ICONS = { camera: 'video-off', microphone: 'microphone-off' };
+
+/** What keeps a call with this feed from starting, and the lesser feed that would get round it. */
+function obstacleTo(feed, { camera, microphone }) {
+  if (microphone === 'denied') return { device: 'microphone' };
+  const cameraObstacle = feed === 'video' && camera !== 'granted' && { device: 'camera', instead: 'audio' };
+  if (cameraObstacle && camera === 'denied') return cameraObstacle;
+  if (feed !== 'placeholder' && microphone === 'unavailable')
+    return { device: 'microphone', instead: 'placeholder' };
+  return cameraObstacle;
+}
 
 export function CallScreen({ route }) {
   const { t } = useTranslation('call');
-  const [allowed, setAllowed] = useState(null);
-  const [audioOnly, setAudioOnly] = useState(false);
+  const session = useSession(route.params.sessionId);
+  const [access, setAccess] = useState(null);
+  const [feed, setFeed] = useState('video');
+  const askAgain = () => readAccess().then(setAccess);
   useEffect(() => {
-    readPermissions().then(setAllowed);
+    readAccess().then(setAccess);
   }, []);
 
-  if (allowed?.microphone && (allowed.camera || audioOnly))
-    return <LiveCall sessionId={route.params.sessionId} withCamera={allowed.camera} />;
+  const obstacle = access && obstacleTo(feed, access);
+  if (access && !obstacle && session.data) return <LiveCall session={session.data} feed={feed} />;
+  if (!obstacle) {
+    return (
+      <Screen title={t('title')}>
+        <Page narrow>
+          <Loaded query={session} rows={1}>
+            {() => <Skeleton rows={1} />}
+          </Loaded>
+        </Page>
+      </Screen>
+    );
+  }
 
-  const missing = allowed?.microphone ? 'camera' : 'microphone';
-  const choices = allowed && (
+  const { device, instead } = obstacle;
+  const why = access[device];
+  const choices = (
     <>
-      {allowed.microphone && (
-        <Button icon="microphone" title={t('audioOnly')} onPress={() => setAudioOnly(true)} />
-      )}
-      {showPermissionSettings && (
+      {instead && <Button title={t(`joinWith.${instead}`)} onPress={() => setFeed(instead)} />}
+      {why === 'denied' && showPermissionSettings && (
         <Button variant="outlined" title={t('openSettings')} onPress={showPermissionSettings} />
       )}
-      <Button variant="plain" title={t('common:retry')} onPress={() => readPermissions().then(setAllowed)} />
+      <Button variant="plain" title={t('common:retry')} onPress={askAgain} />
     </>
   );
   return (
     <Screen title={t('title')} footer={choices}>
       <Page narrow>
-        {allowed ? (
-          <Empty
-            icon={allowed.microphone ? 'video-off' : 'microphone-off'}
-            title={t(`denied.${missing}`)}
-            hint={t('denied.how')}
-          />
-        ) : (
-          <Skeleton rows={1} />
-        )}
+        <Empty icon={ICONS[device]} title={t(`${why}.${device}`)} hint={t(`${why}.how`)} />
       </Page>
     </Screen>
   );

@@ -1,11 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { Empty, Page } from '@components/ui';
+import { ChatScreen } from './ChatScreen';
 
-export function ChatsTab() {
-  const { t } = useTranslation('chat');
-  return (
-    <Page>
-      <Empty icon="message-text-outline" title={t('empty')} hint={t('unavailable')} />
-    </Page>
-  );
-}
+export { ChatsTab } from './ChatsTab';
+
+export const chatScreens = { Chat: ChatScreen };

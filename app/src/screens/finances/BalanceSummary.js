@@ -23,14 +23,12 @@ export function BalanceSummary({ balance }) {
       <Divider />
       <Stack gap="xs">
         <Fact label={t('balance.pending')} value={money(balance.pending_minor)} />
-        {balance.in_transit_minor > 0 && (
-          <Fact label={t('balance.inTransit')} value={money(balance.in_transit_minor)} />
-        )}
+        <Fact label={t('balance.inTransit')} value={money(balance.in_transit_minor)} />
         {balance.next_release_at && (
-          <Fact
-            label={t('balance.nextRelease', { date: formats.at(balance.next_release_at, 'D MMM') })}
-            value={money(balance.next_release_minor)}
-          />
+          <Stack gap="none">
+            <Fact label={t('balance.nextRelease')} value={money(balance.next_release_minor)} />
+            <Hint>{formats.dateTime(balance.next_release_at)}</Hint>
+          </Stack>
         )}
         <Hint>{t('balance.hold')}</Hint>
       </Stack>

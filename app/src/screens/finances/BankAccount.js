@@ -8,9 +8,11 @@ import { Button, Card, Fact, Hint, Loaded, Notice, Page } from '@components/ui';
 import { useForm } from '@hooks/useForm';
 import { useLeaveGuard } from '@hooks/useLeaveGuard';
 import { toast } from '@store/overlays';
+import { hasFullIbanLength, iban } from '#rules/money/iban.js';
 import { bankAccountRequest } from '#rules/money/payouts.js';
 import { BankAccountBadge } from './BankAccountBadge';
 import { ibanText } from './iban-text';
+import { useEarlyError } from './useEarlyError';
 
 function SavedAccount({ account }) {
   const { t } = useTranslation('finances');
@@ -26,7 +28,7 @@ function SavedAccount({ account }) {
   );
 }
 
-function AccountFields({ replacing }) {
+function AccountFields({ replacing, ibanValid }) {
   const { t } = useTranslation('finances');
   return (
     <Card title={t(replacing ? 'bank.change' : 'bank.add')}>
@@ -41,7 +43,14 @@ function AccountFields({ replacing }) {
         hint={t('bank.holderHint')}
         autoComplete="name"
       />
-      <TextField name="iban" label={t('bank.iban')} ltr autoCapitalize="characters" autoCorrect={false} />
+      <TextField
+        name="iban"
+        label={t('bank.iban')}
+        hint={t(ibanValid ? 'bank.ibanValid' : 'bank.ibanHint')}
+        ltr
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FileField name="letter_path" purpose="bank_letter" label={t('bank.letter')} optional />
       <PasswordField label={t('bank.password')} hint={t('bank.passwordHint')} />
     </Card>
@@ -66,6 +75,7 @@ export function BankAccount() {
       toast(t('bank.sent'));
     },
   });
+  useEarlyError(form, 'iban', hasFullIbanLength);
   useLeaveGuard(form.dirty);
 
   const editing = changing || bankAccount.data === null;
@@ -82,7 +92,9 @@ export function BankAccount() {
       <Screen title={t('bank.title')} footer={footer}>
         <Page narrow refreshes={[bankAccount]}>
           <Loaded query={bankAccount}>{account => account && <SavedAccount account={account} />}</Loaded>
-          {editing && <AccountFields replacing={changing} />}
+          {editing && (
+            <AccountFields replacing={changing} ibanValid={iban.safeParse(form.values.iban).success} />
+          )}
         </Page>
       </Screen>
     </FormikProvider>

@@ -1,72 +1,61 @@
-import moment from 'moment';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { Fact, Hint, Row, Stack, Tappable } from '@components/ui';
+import { Row, Tappable } from '@components/ui';
+import { directionProps } from '@device/direction';
 import { useDirection } from '@hooks/useDirection';
 import { useFormats } from '@hooks/useFormats';
-import { colors, fonts, radius } from '@theme';
+import { colors, fonts, radius, size } from '@theme';
 import { exponentOf } from '#rules/money/currencies.js';
 import { leftToRight } from '#rules/text.js';
 
-const MONTHS = 12;
-const VALUE_ROOM = 18;
-const PLOT_HEIGHT = 110;
-const HEIGHT = VALUE_ROOM + PLOT_HEIGHT + 22;
-const LABEL = { fontSize: 10, textAnchor: 'middle' };
+const VALUE_ROOM = 22;
+const PLOT_HEIGHT = 100;
+const HEIGHT = VALUE_ROOM + PLOT_HEIGHT + 26;
+const BAR_WIDTH = 26;
+const LABEL = { fontSize: 11, textAnchor: 'middle' };
 const STEPS = [
   [1e9, 'B'],
   [1e6, 'M'],
   [1e3, 'k'],
 ];
 
-/** Short enough to sit above a bar: 160, 1.6k, 16k. */
+/** Short enough to sit above a bar: 160, 1.6k, 160k. */
 function roughly(amountMinor, currency) {
   const units = amountMinor / 10 ** exponentOf(currency);
   const [step, suffix] = STEPS.find(([from]) => Math.abs(units) >= from) ?? [1, ''];
   const scaled = units / step;
-  return leftToRight(`${Number(scaled.toFixed(Math.abs(scaled) < 10 ? 1 : 0))}${suffix}`);
+  return leftToRight(`${Number(scaled.toFixed(Math.abs(scaled) < 100 ? 1 : 0))}${suffix}`);
 }
 
-function yearUpTo(lastMonth, earnings) {
-  return Array.from({ length: MONTHS }, (_, index) => {
-    const month = moment
-      .utc(lastMonth)
-      .subtract(MONTHS - 1 - index, 'months')
-      .format('YYYY-MM');
-    return { month, net: earnings.find(item => item.month === month)?.net_minor ?? 0 };
-  });
-}
-
-export function EarningsChart({ earnings, currency, thisMonth, chosenMonth, onMonthChange }) {
-  const { t } = useTranslation('finances');
+/** Each month is wide enough for a thumb, so on a phone the year scrolls, and opens at its latest month. */
+export function EarningsChart({ year, currency, chosenMonth, onMonthChange }) {
   const formats = useFormats();
   const mirrored = useDirection() === 'rtl';
-  const [width, setWidth] = useState(0);
-  const year = yearUpTo(thisMonth, earnings);
+  const scroller = useRef(null);
+  const [room, setRoom] = useState(0);
+  const column = Math.max(size.touch, room / year.length);
+  const width = column * year.length;
 
   // Refunds can take a month below zero, so the baseline is not always at the bottom.
-  const highest = Math.max(1, ...year.map(({ net }) => net));
-  const lowest = Math.min(0, ...year.map(({ net }) => net));
+  const highest = Math.max(1, ...year.map(month => month.net_minor));
+  const lowest = Math.min(0, ...year.map(month => month.net_minor));
   const yOf = net => VALUE_ROOM + ((highest - net) / (highest - lowest)) * PLOT_HEIGHT;
-  const column = width / MONTHS;
-  const barWidth = Math.min(column * 0.62, 28);
 
-  function renderMonth({ month, net }, index) {
-    const x = ((mirrored ? MONTHS - 1 - index : index) + 0.5) * column;
+  function renderMonth({ month, net_minor: net }, index) {
+    const x = ((mirrored ? year.length - 1 - index : index) + 0.5) * column;
     const height = Math.max(2, Math.abs(yOf(net) - yOf(0)));
     const top = net > 0 ? yOf(0) - height : yOf(0);
-    const current = month === (chosenMonth ?? thisMonth);
+    const current = month === (chosenMonth ?? year.at(-1).month);
     const fill = current ? colors.teal : colors.tealLight;
     return (
       <G key={month}>
         {net !== 0 && (
           <>
             <Rect
-              x={x - barWidth / 2}
+              x={x - BAR_WIDTH / 2}
               y={top}
-              width={barWidth}
+              width={BAR_WIDTH}
               height={height}
               rx={5}
               fill={net < 0 ? colors.danger : fill}
@@ -79,18 +68,17 @@ export function EarningsChart({ earnings, currency, thisMonth, chosenMonth, onMo
         <SvgText
           {...LABEL}
           x={x}
-          y={HEIGHT - 5}
+          y={HEIGHT - 8}
           fill={current ? colors.tealDeep : colors.secondary}
           fontFamily={current ? fonts.bold : fonts.regular}
         >
-          {/* Arabic month names have no short form. */}
-          {formats.on(month, mirrored ? 'M' : 'MMM')}
+          {formats.on(month, 'MMM')}
         </SvgText>
       </G>
     );
   }
 
-  const renderTarget = ({ month, net }) => (
+  const renderTarget = ({ month, net_minor: net }) => (
     <Tappable
       key={month}
       label={`${formats.on(month, 'MMMM YYYY')}: ${formats.money(net, currency)}`}
@@ -100,26 +88,32 @@ export function EarningsChart({ earnings, currency, thisMonth, chosenMonth, onMo
     />
   );
 
-  const total = year.reduce((sum, { net }) => sum + net, 0);
+  const showLatest = () => scroller.current?.scrollTo({ x: mirrored ? 0 : width, animated: false });
+
+  // Platforms disagree on scroll offsets from right to left, so the scroller runs left to right and we mirror.
   return (
-    <Stack gap="sm">
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg aria-hidden width="100%" height={HEIGHT}>
+    <View {...directionProps('ltr')} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      <ScrollView
+        horizontal
+        key={String(mirrored)}
+        ref={scroller}
+        onLayout={showLatest}
+        onContentSizeChange={showLatest}
+      >
+        <Svg aria-hidden width={width} height={HEIGHT}>
           <Line x1={0} x2={width} y1={yOf(0)} y2={yOf(0)} stroke={colors.tintBorder} />
-          {width > 0 && year.map(renderMonth)}
+          {year.map(renderMonth)}
         </Svg>
-        <Row gap="none" style={StyleSheet.absoluteFill}>
+        <Row gap="none" style={[StyleSheet.absoluteFill, mirrored && styles.mirrored]}>
           {year.map(renderTarget)}
         </Row>
-      </View>
-      <Fact label={t('earnings.thisMonth')} value={formats.money(year.at(-1).net, currency)} />
-      <Fact label={t('earnings.year')} value={formats.money(total, currency)} />
-      <Hint>{t('earnings.net')}</Hint>
-    </Stack>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, minWidth: 0, height: HEIGHT, borderRadius: radius.md },
+  mirrored: { flexDirection: 'row-reverse' },
+  target: { flex: 1, height: HEIGHT, borderRadius: radius.md },
   chosen: { borderWidth: 1, borderColor: colors.teal },
 });

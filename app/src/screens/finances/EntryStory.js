@@ -1,14 +1,30 @@
 import { useTranslation } from 'react-i18next';
-import { useRelatedEntries } from '@api/services/finances';
+import { usePayout, useSessionEntries } from '@api/services/finances';
 import { Divider, Fact, Hint, Loaded, Sheet, Stack } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { titleKeyOf } from './entry-title';
+import { PayoutTimeline } from './PayoutTimeline';
 
-/** Everything that happened to the money of one session or payout. */
-export function EntryStory({ entry, onClose }) {
+function PayoutStory({ entry }) {
   const { t } = useTranslation('finances');
   const formats = useFormats();
-  const related = useRelatedEntries(entry);
+  const renderPayout = payout => (
+    <>
+      <Fact label={t('story.amount')} value={formats.money(payout.amount_minor, payout.currency)} />
+      <PayoutTimeline payout={payout} />
+    </>
+  );
+  return (
+    <Loaded query={usePayout(entry.payout_id)} rows={2}>
+      {renderPayout}
+    </Loaded>
+  );
+}
+
+function SessionStory({ entry }) {
+  const { t } = useTranslation('finances');
+  const formats = useFormats();
+  const related = useSessionEntries(entry.session_id);
   const money = amountMinor => formats.money(amountMinor, entry.currency);
 
   function renderStory(entries) {
@@ -32,17 +48,23 @@ export function EntryStory({ entry, onClose }) {
   }
 
   return (
-    <Sheet title={t(entry.session_id ? 'story.session' : 'kind.payout')} onClose={onClose}>
-      {entry.session_id && (
-        <>
-          {Boolean(entry.patient_name) && <Fact label={t('story.patient')} value={entry.patient_name} own />}
-          <Fact label={t('story.time')} value={formats.dateTime(entry.session_starts_at)} />
-          <Divider />
-        </>
-      )}
+    <>
+      {Boolean(entry.patient_name) && <Fact label={t('story.patient')} value={entry.patient_name} own />}
+      <Fact label={t('story.time')} value={formats.dateTime(entry.session_starts_at)} />
+      <Divider />
       <Loaded query={related} rows={2}>
         {renderStory}
       </Loaded>
+    </>
+  );
+}
+
+/** Everything that happened to the money of one session or payout. */
+export function EntryStory({ entry, onClose }) {
+  const { t } = useTranslation('finances');
+  return (
+    <Sheet title={t(entry.session_id ? 'story.session' : 'kind.payout')} onClose={onClose}>
+      {entry.session_id ? <SessionStory entry={entry} /> : <PayoutStory entry={entry} />}
     </Sheet>
   );
 }

@@ -7,20 +7,17 @@ import {
   useLedgerEntries,
   usePayouts,
 } from '@api/services/finances';
-import { Card, Chips, ListPage, Loaded, Stack, Text } from '@components/ui';
+import { Chips, ListPage, Loaded, Segments, Stack, Text } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
-import { useNow } from '@hooks/useNow';
 import { useProvider } from '@store/account';
 import { colors } from '@theme';
 import { currencyOfCountry } from '#rules/money/currencies.js';
-import { MINUTE } from '#rules/time.js';
 import { BalanceSummary } from './BalanceSummary';
 import { BankAccountLink } from './BankAccountLink';
-import { EarningsChart } from './EarningsChart';
+import { EarningsCard } from './EarningsCard';
 import { EntryStory } from './EntryStory';
 import { LedgerFilters } from './LedgerFilters';
 import { LedgerLine } from './LedgerLine';
-import { MonthlyStatement } from './MonthlyStatement';
 import { PayoutLine } from './PayoutLine';
 
 const NOTHING_YET = { available_minor: 0, pending_minor: 0, in_transit_minor: 0 };
@@ -35,16 +32,15 @@ export function FinancesTab() {
   const [kind, setKind] = useState();
   const [month, setMonth] = useState();
   const [openEntry, setOpenEntry] = useState(null);
-  const thisMonth = formats.at(useNow(MINUTE), 'YYYY-MM');
   const balances = useBalances();
   const bankAccount = useBankAccount();
-  const entries = useLedgerEntries({ kind, month });
   const payouts = usePayouts();
 
   const held = balances.data ?? [];
   const balance = held.find(({ currency }) => currency === (chosenCurrency ?? homeCurrency)) ??
     held[0] ?? { ...NOTHING_YET, currency: homeCurrency };
   const earnings = useEarnings(balance.currency);
+  const entries = useLedgerEntries({ kind, month, currency: held.length > 1 ? balance.currency : undefined });
 
   function showMonth(chosen) {
     setMonth(chosen);
@@ -64,27 +60,14 @@ export function FinancesTab() {
       <Loaded query={balances} rows={1} height={220}>
         {() => <BalanceSummary balance={balance} />}
       </Loaded>
-      <Card title={t('earnings.title')}>
-        <Loaded query={earnings} rows={1} height={160}>
-          {months => (
-            <EarningsChart
-              earnings={months}
-              currency={balance.currency}
-              thisMonth={thisMonth}
-              chosenMonth={month}
-              onMonthChange={showMonth}
-            />
-          )}
-        </Loaded>
-      </Card>
-      <MonthlyStatement
-        month={month ?? thisMonth}
-        thisMonth={thisMonth}
+      {bankAccount.data !== undefined && <BankAccountLink account={bankAccount.data} />}
+      <EarningsCard
+        earnings={earnings}
         currency={balance.currency}
+        chosenMonth={month}
         onMonthChange={showMonth}
       />
-      {bankAccount.data !== undefined && <BankAccountLink account={bankAccount.data} />}
-      <Chips
+      <Segments
         label={t('history')}
         options={Object.keys(LIST_ICONS).map(value => ({ value, label: t(`${value}.title`) }))}
         value={list}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Hint, IconTile, Row, Stack, Text } from '@components/ui';
+import { useCramped } from '@device/text-size';
 import { useFormats } from '@hooks/useFormats';
 import { colors } from '@theme';
 import { titleKeyOf } from './entry-title';
@@ -14,6 +15,7 @@ const ICONS = {
 export function LedgerLine({ entry, onPress }) {
   const { t } = useTranslation('finances');
   const formats = useFormats();
+  const cramped = useCramped();
   const credit = entry.amount_minor > 0;
   const title = t(titleKeyOf(entry));
 
@@ -21,7 +23,7 @@ export function LedgerLine({ entry, onPress }) {
     <Stack role="group" aria-label={title}>
       <Card onPress={onPress}>
         <Row>
-          <IconTile name={ICONS[entry.kind]} />
+          {!cramped && <IconTile name={ICONS[entry.kind]} />}
           <Stack gap="xs" grow>
             <Row spread wrap gap="xs">
               <Text variant="strong">{title}</Text>

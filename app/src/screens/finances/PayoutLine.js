@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Divider, Fact, ListRow, Notice, Stack } from '@components/ui';
+import { Badge, Card, Divider, ListRow } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
+import { PayoutTimeline } from './PayoutTimeline';
 
 const TONES = { requested: 'warning', processing: 'info', paid: 'success', failed: 'danger' };
-const STEPS = ['requested_at', 'paid_at', 'failed_at'];
 
 export function PayoutLine({ payout }) {
   const { t } = useTranslation('finances');
@@ -16,14 +16,7 @@ export function PayoutLine({ payout }) {
         trailing={<Badge tone={TONES[payout.status]} text={t(`payouts.status.${payout.status}`)} />}
       />
       <Divider />
-      <Stack gap="xs">
-        {STEPS.filter(step => payout[step]).map(step => (
-          <Fact key={step} label={t(`payouts.timeline.${step}`)} value={formats.dateTime(payout[step])} />
-        ))}
-      </Stack>
-      {payout.status === 'failed' && (
-        <Notice tone="warning" title={t('payouts.returned')} text={payout.failure_reason} own />
-      )}
+      <PayoutTimeline payout={payout} />
     </Card>
   );
 }

@@ -3,24 +3,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { z } from 'zod';
-import { useBalances, useBankAccount, useRequestPayout } from '@api/services/finances';
+import { useBalances, useBankAccount } from '@api/services/finances';
 import { SubmitButton, TextField } from '@components/form';
 import { Screen } from '@components/Screen';
-import { Button, Card, Fact, Hint, Loaded, Notice, Page } from '@components/ui';
+import { Button, Card, Fact, Loaded, Notice, Page } from '@components/ui';
 import { useForm } from '@hooks/useForm';
 import { useFormats } from '@hooks/useFormats';
-import { toast } from '@store/overlays';
+import { useOnline } from '@store/connection';
 import { toDecimal } from '#rules/money/amounts.js';
-import { MINIMUM_PAYOUT_MINOR } from '#rules/money/payouts.js';
+import { MINIMUM_PAYOUT_MINOR, whyNotAmount } from '#rules/money/payouts.js';
+import { moneyRefusals } from '#rules/money/refusals.js';
 import { parseAmount } from '#rules/money/typed-amounts.js';
 import { because } from '#rules/validation.js';
 import { BankAccountLink } from './BankAccountLink';
+import { ConfirmPayout } from './ConfirmPayout';
+import { useEarlyError } from './useEarlyError';
 
-// The server judges the limits: after a lost reply the balance here is already lower, and would block the retry.
-const amountIn = currency =>
+const amountWithin = (availableMinor, currency) =>
   z.object({
     amount_minor: z.string().transform((text, check) => {
-      const { amountMinor, refusal } = parseAmount(text, currency);
+      const { amountMinor, refusal: unreadable } = parseAmount(text, currency);
+      const refusal = unreadable ?? whyNotAmount({ amountMinor, availableMinor, currency });
       if (refusal) check.addIssue(because(refusal));
       return amountMinor;
     }),
@@ -30,31 +33,29 @@ export function RequestPayout({ navigation, route }) {
   const { currency } = route.params;
   const { t } = useTranslation('finances');
   const formats = useFormats();
+  const online = useOnline();
   const balances = useBalances();
   const bankAccount = useBankAccount();
-  const requestPayout = useRequestPayout();
-  // One id for every try, so that a retry makes one payout.
+  // One id for every try on this screen, so that a retry makes one payout.
   const [id] = useState(() => uuid());
+  const [toConfirm, setToConfirm] = useState(null);
+  const available = balances.data?.find(balance => balance.currency === currency)?.available_minor ?? 0;
 
   const form = useForm({
-    schema: amountIn(currency),
+    schema: amountWithin(available, currency),
     initialValues: { amount_minor: '' },
-    async onSubmit(amount) {
-      const payout = await requestPayout.mutateAsync({
-        ...amount,
-        id,
-        currency,
-        bank_account_id: bankAccount.data.id,
-      });
-      toast(t('request.done', { amount: formats.money(payout.amount_minor, currency) }));
-      navigation.goBack();
+    onSubmit(amount) {
+      const account = bankAccount.data;
+      if (!account?.verified) throw moneyRefusals.bank_account_unverified();
+      setToConfirm({ account, request: { ...amount, id, currency, bank_account_id: account.id } });
     },
   });
+  useEarlyError(form, 'amount_minor', text => parseAmount(text, currency).amountMinor > available);
 
-  const available = balances.data?.find(balance => balance.currency === currency)?.available_minor ?? 0;
   const minimum = formats.money(MINIMUM_PAYOUT_MINOR, currency);
-  const ready = Boolean(balances.data && bankAccount.data);
-  const wholeBalance = available >= MINIMUM_PAYOUT_MINOR && (
+  const enough = available >= MINIMUM_PAYOUT_MINOR;
+  const loaded = balances.data !== undefined && bankAccount.data !== undefined;
+  const wholeBalance = enough && (
     <Button
       compact
       variant="plain"
@@ -65,6 +66,7 @@ export function RequestPayout({ navigation, route }) {
 
   const renderForm = account => (
     <>
+      {!enough && <Notice tone="warning" text={t('request.tooLittle', { minimum })} />}
       <Card>
         <Fact label={t('balance.available')} value={formats.money(available, currency)} />
         <TextField
@@ -77,24 +79,27 @@ export function RequestPayout({ navigation, route }) {
           trailing={wholeBalance}
         />
       </Card>
-      {available < MINIMUM_PAYOUT_MINOR && (
-        <Notice tone="warning" text={t('request.tooLittle', { minimum })} />
-      )}
       <BankAccountLink account={account} />
       {!account?.verified && <Notice tone="warning" text={t('request.needsAccount')} />}
-      <Hint>{t('request.next')}</Hint>
+    </>
+  );
+
+  const footer = (
+    <>
+      {!online && <Notice tone="warning" text={t('request.offline')} />}
+      <SubmitButton title={t('request.send')} disabled={!loaded || !online} />
     </>
   );
 
   return (
     <FormikProvider value={form}>
-      <Screen
-        title={t('request.title')}
-        footer={<SubmitButton title={t('request.send')} disabled={!ready} />}
-      >
+      <Screen title={t('request.title')} footer={footer}>
         <Page narrow refreshes={[balances, bankAccount]}>
           <Loaded query={balances}>{() => <Loaded query={bankAccount}>{renderForm}</Loaded>}</Loaded>
         </Page>
+        {toConfirm && (
+          <ConfirmPayout {...toConfirm} onDone={navigation.goBack} onClose={() => setToConfirm(null)} />
+        )}
       </Screen>
     </FormikProvider>
   );

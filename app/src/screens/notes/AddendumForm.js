@@ -2,11 +2,11 @@ import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { useAddendumAddition } from '@api/services/notes';
+import { queueAddendum } from '@api/services/notes';
 import { SubmitButton, TextField } from '@components/form';
 import { useForm } from '@hooks/useForm';
 import { addendumRequest } from '#rules/notes/schemas.js';
-import { dropNoteDraft, readNoteDraft, useNoteDraft } from './useNoteDraft';
+import { handOverDraft, readNoteDraft, useNoteDraft } from './useNoteDraft';
 
 /** A draft that never reached the record, perhaps overtaken by another device, is offered as an addendum. */
 function unsentText(note) {
@@ -14,17 +14,15 @@ function unsentText(note) {
   return [note, ...note.addenda].some(entry => entry.text === text.trim()) ? '' : text;
 }
 
-export function AddendumForm({ note }) {
+export function AddendumForm({ visit, note }) {
   const { t } = useTranslation('notes');
-  const addition = useAddendumAddition(note.id);
   const [initialValues] = useState(() => ({ id: uuid(), text: unsentText(note) }));
   const form = useForm({
     schema: addendumRequest,
     initialValues,
     async onSubmit(addendum, { resetForm }) {
-      await addition.mutateAsync(addendum);
+      await handOverDraft(note.session_id, queueAddendum(visit, note.id, addendum));
       resetForm({ values: { id: uuid(), text: '' } });
-      await dropNoteDraft(note.session_id);
     },
   });
   useNoteDraft(note.session_id, form);

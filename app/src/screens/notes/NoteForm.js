@@ -1,26 +1,25 @@
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { useNoteSubmission } from '@api/services/notes';
-import { ChoiceField, SubmitButton, TextField } from '@components/form';
+import { queueNote } from '@api/services/notes';
+import { SubmitButton, useFormField } from '@components/form';
 import { Screen } from '@components/Screen';
 import { Hint, Page, Text } from '@components/ui';
 import { useForm } from '@hooks/useForm';
-import { toast } from '@store/overlays';
-import { MAX_MOOD, MAX_NOTE_LENGTH, noteRequest, RISKS } from '#rules/notes/schemas.js';
+import { MAX_MOOD, noteRequest, RISKS } from '#rules/notes/schemas.js';
+import { NoteChoice, NoteText } from './NoteFields';
 import { RiskReminder } from './Risk';
-import { dropNoteDraft, readNoteDraft, useNoteDraft } from './useNoteDraft';
+import { handOverDraft, readNoteDraft, useNoteDraft } from './useNoteDraft';
 
 const MOODS = Array.from({ length: MAX_MOOD }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
 }));
 
-export function NoteForm({ sessionId, patientName }) {
-  const { t } = useTranslation('notes');
-  const submission = useNoteSubmission();
+/** Apart from the screen, so that a keystroke renders only what reads the form. */
+function NoteValues({ visit, children }) {
+  const { sessionId } = visit;
   const [initialValues] = useState(() => ({
     id: uuid(),
     session_id: sessionId,
@@ -32,15 +31,18 @@ export function NoteForm({ sessionId, patientName }) {
   const form = useForm({
     schema: noteRequest,
     initialValues,
-    async onSubmit(note) {
-      await submission.mutateAsync(note);
-      await dropNoteDraft(sessionId);
-      toast(t('submitted'));
-    },
+    onSubmit: note => handOverDraft(sessionId, queueNote(visit, note)),
   });
   useNoteDraft(sessionId, form);
+  return <FormikProvider value={form}>{children}</FormikProvider>;
+}
 
+const ChosenRiskReminder = () => <RiskReminder risk={useFormField('risk').value} />;
+
+export function NoteForm({ visit }) {
+  const { t } = useTranslation('notes');
   const risks = RISKS.map(value => ({ value, label: t(`risks.${value}`) }));
+  const moods = [...MOODS, { value: null, label: t('notRated') }];
   const footer = (
     <>
       <Hint align="center">{t('locks')}</Hint>
@@ -48,31 +50,18 @@ export function NoteForm({ sessionId, patientName }) {
     </>
   );
   return (
-    <FormikProvider value={form}>
+    <NoteValues visit={visit}>
       <Screen title={t('title')} footer={footer}>
         <Page narrow>
           <Text variant="title" own>
-            {patientName}
+            {visit.patientName}
           </Text>
-          <ChoiceField name="risk" label={t('risk')} options={risks} />
-          <RiskReminder risk={form.values.risk} />
-          <TextField
-            name="text"
-            label={t('text')}
-            hint={t('length', { length: form.values.text.length, max: MAX_NOTE_LENGTH })}
-            multiline
-            inputStyle={styles.text}
-          />
-          <ChoiceField
-            name="mood"
-            label={t('moodScale')}
-            optional
-            options={[...MOODS, { value: null, label: t('notRated') }]}
-          />
+          <NoteChoice name="risk" label={t('risk')} options={risks} />
+          <ChosenRiskReminder />
+          <NoteText />
+          <NoteChoice name="mood" label={t('moodScale')} optional options={moods} />
         </Page>
       </Screen>
-    </FormikProvider>
+    </NoteValues>
   );
 }
-
-const styles = StyleSheet.create({ text: { minHeight: 200, maxHeight: 320 } });

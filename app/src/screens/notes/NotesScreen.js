@@ -1,20 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useNotes } from '@api/services/notes';
+import { useQueuedNotes, useSessionNote } from '@api/services/notes';
 import { Screen } from '@components/Screen';
 import { Page, Skeleton } from '@components/ui';
+import { useOnline } from '@store/connection';
 import { NoteForm } from './NoteForm';
 import { SubmittedNote } from './SubmittedNote';
+import { readNoteDraft } from './useNoteDraft';
 
-export function NotesScreen({ route }) {
+export function NotesScreen({ route: { params: visit } }) {
   const { t } = useTranslation('notes');
-  const { patientId, sessionId, patientName } = route.params;
-  const query = useNotes(patientId, sessionId);
+  const online = useOnline();
+  const query = useSessionNote(visit);
+  const queued = useQueuedNotes(({ sessionId }) => sessionId === visit.sessionId);
   const note = query.data?.[0];
 
-  if (note) return <SubmittedNote note={note} patientName={patientName} />;
-  // A failed load still opens the form, so that a note can be drafted offline.
-  if (query.data || query.errorUpdateCount > 0)
-    return <NoteForm sessionId={sessionId} patientName={patientName} />;
+  if (note || queued.length > 0) return <SubmittedNote visit={visit} note={note} queued={queued} />;
+  // Writing never waits for a server that does not answer.
+  if (query.data || query.errorUpdateCount > 0 || !online || readNoteDraft(visit.sessionId))
+    return <NoteForm visit={visit} />;
   return (
     <Screen title={t('title')}>
       <Page narrow>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useNotes } from '@api/services/notes';
-import { Card, Hint, ListRow, Loaded, ShowMore } from '@components/ui';
+import { useNotes, useQueuedNotes } from '@api/services/notes';
+import { Badge, Card, Hint, ListRow, Loaded, ShowMore } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { RiskBadge } from './Risk';
 
@@ -10,6 +10,7 @@ export function PatientNotes({ patient }) {
   const navigation = useNavigation();
   const formats = useFormats();
   const query = useNotes(patient.id);
+  const queued = useQueuedNotes(visit => visit.patientId === patient.id);
   const open = note =>
     navigation.push('Notes', {
       sessionId: note.session_id,
@@ -18,10 +19,24 @@ export function PatientNotes({ patient }) {
     });
 
   return (
-    <Card title={t('title')}>
+    <Card title={t('all')}>
+      {queued.map(({ id, kind, status, payload }) => (
+        <ListRow
+          key={id}
+          title={t(kind === 'note' ? 'text' : 'addendum')}
+          trailing={
+            status === 'failed' ? (
+              <Badge tone="danger" text={t('notSent')} />
+            ) : (
+              <Badge tone="info" text={t('queued')} />
+            )
+          }
+          onPress={() => navigation.push('Notes', payload.visit)}
+        />
+      ))}
       <Loaded query={query} rows={1} height={44}>
         {notes =>
-          notes.length === 0 ? (
+          notes.length + queued.length === 0 ? (
             <Hint>{t('empty')}</Hint>
           ) : (
             notes.map(note => (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePatient } from '@api/services/patients';
+import { usePrescriptions } from '@api/services/prescriptions';
 import { useSessionHistory } from '@api/services/sessions';
 import { Screen } from '@components/Screen';
 import { Avatar, Card, Fact, Hint, Loaded, Notice, Page, Row, Stack, Text } from '@components/ui';
@@ -7,6 +8,7 @@ import { useFormats } from '@hooks/useFormats';
 import { PatientNotes } from '@screens/notes';
 import { PatientPlans } from '@screens/plans';
 import { CurrentMedicines, PatientPrescriptions } from '@screens/prescriptions';
+import { withPhonesInOrder } from '#rules/sessions/phone-numbers.js';
 import { leftToRight } from '#rules/text.js';
 import { PatientSessions } from './PatientSessions';
 import { useAgeAndSex } from './useAgeAndSex';
@@ -19,11 +21,12 @@ export function PatientRecord({ route }) {
   const ageAndSex = useAgeAndSex();
   const query = usePatient(route.params.patientId);
   const history = useSessionHistory(route.params.patientId, SESSIONS_PER_PAGE);
+  const prescriptions = usePrescriptions(route.params.patientId);
   const digits = value => (value ? leftToRight(value) : t('notRecorded'));
 
   return (
     <Screen title={t('title')}>
-      <Page refreshes={[query, history]}>
+      <Page refreshes={[query, history, prescriptions]}>
         <Loaded query={query}>
           {patient => (
             <>
@@ -57,7 +60,7 @@ export function PatientRecord({ route }) {
                 <Fact
                   own
                   label={t('emergencyContact')}
-                  value={patient.emergency_contact ?? t('notRecorded')}
+                  value={withPhonesInOrder(patient.emergency_contact || t('notRecorded'))}
                 />
               </Card>
             </>

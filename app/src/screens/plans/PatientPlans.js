@@ -14,6 +14,7 @@ export function PatientPlans({ patient }) {
   const query = usePlans(patient.id);
   const ownPlan = useOwnActivePlan(patient.id);
   const [opened, setOpened] = useState(null);
+  const write = afresh => navigation.navigate('PlanEditor', { patientId: patient.id, afresh });
 
   return (
     <Card title={t('title')}>
@@ -35,11 +36,19 @@ export function PatientPlans({ patient }) {
                 onPress={() => setOpened(plan)}
               />
             ))}
+            {ownPlan && (
+              <Button
+                variant="outlined"
+                icon="pencil-outline"
+                title={t('edit')}
+                onPress={() => write(false)}
+              />
+            )}
             <Button
-              variant="outlined"
-              icon={ownPlan ? 'pencil-outline' : 'plus'}
-              title={t(ownPlan ? 'edit' : 'new')}
-              onPress={() => navigation.navigate('PlanEditor', { patientId: patient.id })}
+              variant={ownPlan ? 'plain' : 'outlined'}
+              icon="plus"
+              title={t('new')}
+              onPress={() => write(true)}
             />
           </>
         )}

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDraftDiscarding } from '@api/services/prescriptions';
+import { discardDraft } from '@api/services/prescription-drafts';
 import { IconButton } from '@components/ui';
 import { ask } from '@store/overlays';
+import { dropReasons } from './useWarningAnswers';
 
-/** Deletes a draft after asking. With no `draftId` the server has nothing to delete. */
-export function DiscardButton({ draftId, onDiscarded }) {
+export function DiscardButton({ draft }) {
   const { t } = useTranslation('prescriptions');
   const navigation = useNavigation();
-  const discarding = useDraftDiscarding(draftId);
 
   async function discard() {
     const question = {
@@ -18,8 +17,8 @@ export function DiscardButton({ draftId, onDiscarded }) {
       danger: true,
     };
     if (!(await ask(question))) return;
-    if (draftId) await discarding.mutateAsync();
-    await onDiscarded?.();
+    await discardDraft(draft);
+    await dropReasons(draft.id);
     navigation.goBack();
   }
 

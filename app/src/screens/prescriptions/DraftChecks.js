@@ -1,25 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { FieldFrame } from '@components/form/FieldFrame';
+import { FieldFrame } from '@components/form';
 import { Card, Hint, Input, Notice, Stack } from '@components/ui';
 import { MAX_LENGTHS } from '#rules/prescribing/schemas.js';
 import { isolated } from '#rules/text.js';
+import { inTallMan } from './useLineWording';
 import { WarningNotice } from './WarningNotice';
 
-function Unchecked({ title, names }) {
+function Names({ names, ...notice }) {
   const { t } = useTranslation('prescriptions');
-  return (
-    names.length > 0 && (
-      <Notice tone="warning" title={title} text={names.map(isolated).join(t('checks.comma'))} />
-    )
-  );
+  const text = names.map(name => isolated(inTallMan(name))).join(t('comma'));
+  return names.length > 0 && <Notice {...notice} text={text} />;
 }
 
-/** What the checks found, and what they could not cover. It never says that a prescription is safe. */
-export function DraftChecks({ checks, answers }) {
+/** Each serious warning takes a reason. */
+export function DraftWarnings({ warnings, answers }) {
   const { t } = useTranslation('prescriptions');
   return (
-    <Card title={t('checks.title')}>
-      {checks.warnings.map(warning => (
+    <Card title={t('checks.warnings')}>
+      {warnings.map(warning => (
         <Stack key={warning.id} gap="sm">
           <WarningNotice {...warning} />
           {warning.serious && (
@@ -39,8 +37,18 @@ export function DraftChecks({ checks, answers }) {
           )}
         </Stack>
       ))}
-      <Unchecked title={t('checks.unchecked')} names={checks.unchecked} />
-      <Unchecked title={t('checks.uncheckedDoses')} names={checks.unchecked_doses} />
+    </Card>
+  );
+}
+
+/** What the checks covered, and what they could not. It never says that a prescription is safe. */
+export function DraftCoverage({ checks }) {
+  const { t } = useTranslation('prescriptions');
+  return (
+    <Card title={t('checks.title')}>
+      <Names tone="warning" title={t('checks.unchecked')} names={checks.unchecked} />
+      <Names tone="warning" title={t('checks.uncheckedDoses')} names={checks.unchecked_doses} />
+      <Names tone="neutral" title={t('checks.checked')} names={checks.checked} />
       <Hint>{t('checks.scope')}</Hint>
       <Hint>{t('checks.unreviewed')}</Hint>
     </Card>

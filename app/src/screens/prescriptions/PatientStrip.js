@@ -8,7 +8,7 @@ import { isolated } from '#rules/text.js';
 import { ageOn, dateIn, MINUTE } from '#rules/time.js';
 
 /** Who the prescription is for, and their allergies. `at` is the moment of the age, where that is not now. */
-export function PatientStrip({ patient, at }) {
+export function PatientStrip({ patient, at, children }) {
   const { t } = useTranslation('prescriptions');
   const { zone } = useFormats();
   const now = useNow(MINUTE);
@@ -27,6 +27,7 @@ export function PatientStrip({ patient, at }) {
         <Text variant="label" color={allergies ? colors.danger : colors.secondary}>
           {allergies ? t('allergies', { allergies: isolated(allergies) }) : t('noAllergies')}
         </Text>
+        {children}
       </Stack>
     </ScrollView>
   );
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
   strip: {
     flexGrow: 0,
     flexShrink: 0,
-    maxHeight: 128,
+    maxHeight: '36%',
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.tint,

@@ -1,35 +1,27 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Fact, Text } from '@components/ui';
-import { leftToRight } from '#rules/text.js';
-import { MedicineLine } from './MedicineLine';
-
-// Inside Arabic text, 25-50 mg would otherwise show as mg 50-25.
-const withDosesInOrder = text => text.replace(/\d+(?:[.,/–-]\d+)*(?: ?[a-zµ]+)?/gi, leftToRight);
+import { Card, Divider, Hint, Stack, Text } from '@components/ui';
+import { asPrinted } from '#rules/prescribing/direction.js';
+import { ControlledNotice, MedicineLine, Supply } from './MedicineLine';
 
 /** The diagnosis and the medicines, shown the same way before and after signing. */
 export function PrescriptionContent({ prescription: { diagnosis, items } }) {
   const { t } = useTranslation('prescriptions');
   return (
-    <>
-      <Card title={t('fields.diagnosis')}>
-        <Text own>{diagnosis}</Text>
-      </Card>
-      <Card title={t('medicines')}>
-        {items.map(item => (
-          <Fragment key={item.id}>
-            <Divider />
-            <MedicineLine item={item}>
-              <Fact
-                label={t('duration')}
-                value={item.duration_days && t('common:days', { count: item.duration_days })}
-              />
-              <Fact label={t('fields.quantity')} value={item.quantity} />
-              {Boolean(item.instructions) && <Text own>{withDosesInOrder(item.instructions)}</Text>}
-            </MedicineLine>
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <Card>
+      <Stack gap="xs">
+        <Hint>{t('fields.diagnosis')}</Hint>
+        <Text own>{asPrinted(diagnosis)}</Text>
+      </Stack>
+      {items.map(item => (
+        <Fragment key={item.id}>
+          {!item.follows_previous && <Divider />}
+          <MedicineLine item={item}>
+            <Supply item={item} />
+          </MedicineLine>
+        </Fragment>
+      ))}
+      {items.some(item => item.controlled) && <ControlledNotice />}
+    </Card>
   );
 }

@@ -6,6 +6,7 @@ import { Sheet, Text } from '@components/ui';
 import { useForm } from '@hooks/useForm';
 import { signRequest } from '#rules/prescribing/schemas.js';
 import { isolated } from '#rules/text.js';
+import { OriginNotice } from './OriginNotice';
 
 /** Signs the revision that was on screen when the sheet opened, and no later one. */
 export function SignSheet({ draft, overrides, onClose }) {
@@ -24,7 +25,8 @@ export function SignSheet({ draft, overrides, onClose }) {
         footer={<SubmitButton icon="draw-pen" title={t('sign.confirm')} />}
       >
         <Text>{t('sign.body', { name: isolated(draft.patient_name) })}</Text>
-        <PasswordField label={t('sign.password')} onSubmitEditing={form.submitForm} />
+        {draft.replaces_id && <OriginNotice serial={draft.original_serial} replaces />}
+        <PasswordField autoFocus label={t('sign.password')} onSubmitEditing={form.submitForm} />
       </Sheet>
     </FormikProvider>
   );

@@ -1,17 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVoiding } from '@api/services/prescriptions';
+import { fetchFhirFile, fetchPdfPath, useVoiding } from '@api/services/prescriptions';
 import { ReasonSheet } from '@components/ReasonSheet';
 import { Screen } from '@components/Screen';
-import { Button, Card, Fact, Hint, Notice, Page, Text } from '@components/ui';
+import { Button, Card, Columns, Hint, Notice, Page, Text } from '@components/ui';
+import { shareFile } from '@device/share';
 import { useFormats } from '@hooks/useFormats';
 import { useProvider } from '@store/account';
+import { mayPrescribe } from '#rules/accounts/licence.js';
 import { leftToRight } from '#rules/text.js';
+import { CopyButton } from './CopyButton';
 import { KeptReasons } from './KeptReasons';
 import { PatientStrip } from './PatientStrip';
 import { PrescriptionBadge } from './PrescriptionBadge';
 import { PrescriptionContent } from './PrescriptionContent';
+import { Timeline } from './Timeline';
+
+/** If another device voids the prescription while its PDF is open here, the viewer turns to the void copy. */
+function useOnlyVoidCopy({ pdf_path: signedPath, void_pdf_path: voidPath }) {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const viewer = voidPath && navigation.getState().routes.find(({ params }) => params?.path === signedPath);
+    if (viewer) navigation.dispatch({ ...CommonActions.setParams({ path: voidPath }), source: viewer.key });
+  }, [navigation, signedPath, voidPath]);
+}
 
 export function SignedPrescription({ prescription }) {
   const { t } = useTranslation('prescriptions');
@@ -20,22 +33,30 @@ export function SignedPrescription({ prescription }) {
   const provider = useProvider();
   const voiding = useVoiding(prescription.id);
   const [askingReason, setAskingReason] = useState(false);
-  const { status, serial, snapshot, signed_at: signedAt } = prescription;
+  useOnlyVoidCopy(prescription);
 
-  const openPdf = () =>
-    navigation.navigate('Document', {
-      path: prescription.void_pdf_path ?? prescription.pdf_path,
-      title: serial,
-    });
+  const { id, status, serial, snapshot, signed_at: signedAt } = prescription;
+  const isVoid = status === 'voided';
+  const mayVoid = !isVoid && prescription.provider_id === provider.id;
+  const prescribes = mayPrescribe(provider);
+  const openPdf = async () =>
+    navigation.navigate('Document', { path: await fetchPdfPath(id), title: serial });
+  const exportFhir = async () => shareFile(await fetchFhirFile(id), `${serial}-fhir`);
 
   return (
     <Screen
       title={t('prescription')}
-      footer={<Button icon="file-document-outline" title={t('openPdf')} onPress={openPdf} />}
+      footer={
+        <Button
+          icon="file-document-outline"
+          title={t(isVoid ? 'openVoidPdf' : 'openPdf')}
+          onPress={openPdf}
+        />
+      }
     >
       <PatientStrip patient={snapshot.patient} at={signedAt} />
       <Page narrow>
-        {status === 'voided' && (
+        {isVoid && (
           <Notice
             tone="danger"
             title={t('void.on', { date: formats.dateTime(prescription.voided_at) })}
@@ -44,13 +65,20 @@ export function SignedPrescription({ prescription }) {
           />
         )}
         <Card title={leftToRight(serial)} action={<PrescriptionBadge status={status} />}>
-          <Fact label={t('signedBy')} value={snapshot.prescriber.full_name} own />
-          <Fact label={t('signedOn')} value={formats.dateTime(signedAt)} />
+          <Timeline prescription={prescription} />
           <Hint>{t('readOnly')}</Hint>
         </Card>
         <PrescriptionContent prescription={prescription} />
         <KeptReasons overrides={prescription.overrides} />
-        {status === 'signed' && prescription.provider_id === provider.id && (
+        {prescribes && !isVoid && (
+          <Columns>
+            {(mayVoid ? ['renew', 'replace'] : ['renew']).map(to => (
+              <CopyButton key={to} to={to} prescription={prescription} />
+            ))}
+          </Columns>
+        )}
+        <Button variant="tinted" icon="export-variant" title={t('exportFhir')} onPress={exportFhir} />
+        {mayVoid && (
           <Button
             variant="danger"
             icon="cancel"

@@ -1,5 +1,5 @@
 import { Prescription } from './Prescription';
-import { PrescriptionEditor } from './PrescriptionEditor';
+import { PrescriptionEditor } from './editor/PrescriptionEditor';
 
 export { CurrentMedicines } from './CurrentMedicines';
 export { PatientPrescriptions } from './PatientPrescriptions';

@@ -6,12 +6,13 @@ import { useLicenceVerdict } from '@api/services/review';
 import { FilePreview } from '@components/FilePreview';
 import { ReasonSheet } from '@components/ReasonSheet';
 import { Screen } from '@components/Screen';
-import { Button, Card, Fact, Hint, Page, Row } from '@components/ui';
+import { Button, Card, Columns, Fact, Hint, Page } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { LicenceFacts } from '@screens/account';
 import { BankAccountReview } from '@screens/finances';
 import { ask, toast } from '@store/overlays';
 import { isolated } from '#rules/text.js';
+import { RenewalChanges } from './RenewalChanges';
 
 function SubmittedLicence({ licence }) {
   const { t } = useTranslation('review');
@@ -41,15 +42,16 @@ function SubmittedLicence({ licence }) {
   }
 
   const verdicts = (
-    <Row>
-      <Button variant="danger" title={t('reject')} style={styles.half} onPress={() => setRejecting(true)} />
-      <Button title={t('approve')} style={styles.half} onPress={approve} />
-    </Row>
+    <Columns>
+      <Button variant="danger" title={t('reject')} onPress={() => setRejecting(true)} />
+      <Button title={t('approve')} onPress={approve} />
+    </Columns>
   );
 
   return (
     <Screen title={t('title')} footer={verdicts}>
       <Page>
+        <RenewalChanges licence={licence} />
         <Card>
           <Fact label={t('submitted')} value={formats.dateTime(licence.submitted_at)} />
           <Fact label={t('account:email')} value={licence.email} own />
@@ -77,4 +79,4 @@ export function LicenceReview({ route }) {
   return bankAccount ? <BankAccountReview account={bankAccount} /> : <SubmittedLicence licence={licence} />;
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 }, document: { height: 480 } });
+const styles = StyleSheet.create({ document: { height: 480 } });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useBlockAddition } from '@api/services/schedule';
-import { ChoiceField, DateField, SubmitButton, TextField } from '@components/form';
+import { ChoiceField, DateField, SubmitButton, TextField, useDiscardQuestion } from '@components/form';
 import { Card, ListRow, Sheet } from '@components/ui';
 import { useForm } from '@hooks/useForm';
 import { useFormats } from '@hooks/useFormats';
@@ -35,6 +35,7 @@ export function BlockSheet({ date, onClose }) {
       onClose();
     },
   });
+  const { guarded, question } = useDiscardQuestion(form);
 
   function open(session) {
     onClose();
@@ -47,7 +48,11 @@ export function BlockSheet({ date, onClose }) {
   ];
   return (
     <FormikProvider value={form}>
-      <Sheet title={t('addBlock')} onClose={onClose} footer={<SubmitButton title={t('common:save')} />}>
+      <Sheet
+        title={t('addBlock')}
+        onClose={guarded(onClose)}
+        footer={<SubmitButton title={t('common:save')} />}
+      >
         {form.status?.sessions && (
           <Card tone="warning" title={t('inTheWay')}>
             {form.status.sessions.map(session => (
@@ -56,7 +61,7 @@ export function BlockSheet({ date, onClose }) {
                 own
                 title={session.patient_name}
                 subtitle={formats.dateTime(session.starts_at)}
-                onPress={() => open(session)}
+                onPress={guarded(() => open(session))}
               />
             ))}
           </Card>
@@ -66,6 +71,7 @@ export function BlockSheet({ date, onClose }) {
         <ChoiceField name="all_day" label={t('extent')} options={extents} />
         {!form.values.all_day && <TimeRangeFields />}
         <TextField name="reason" label={t('reason')} optional />
+        {question}
       </Sheet>
     </FormikProvider>
   );

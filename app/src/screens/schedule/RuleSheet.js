@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useRuleAddition } from '@api/services/schedule';
-import { ChoiceField, PickerField, SubmitButton, TextField } from '@components/form';
+import { ChoiceField, PickerField, SubmitButton, TextField, useDiscardQuestion } from '@components/form';
 import { Sheet } from '@components/ui';
 import { useForm } from '@hooks/useForm';
 import { useProvider } from '@store/account';
@@ -40,10 +40,15 @@ export function RuleSheet({ like, onClose }) {
       onClose();
     },
   });
+  const { guarded, question } = useDiscardQuestion(form);
 
   return (
     <FormikProvider value={form}>
-      <Sheet title={t('addRule')} onClose={onClose} footer={<SubmitButton title={t('common:save')} />}>
+      <Sheet
+        title={t('addRule')}
+        onClose={guarded(onClose)}
+        footer={<SubmitButton title={t('common:save')} />}
+      >
         <ChoiceField
           name="weekday"
           label={t('weekday')}
@@ -57,6 +62,7 @@ export function RuleSheet({ like, onClose }) {
         />
         <TextField name="price_minor" label={t('price')} ltr inputMode="decimal" />
         <PickerField name="currency" label={t('currency')} options={CURRENCIES} />
+        {question}
       </Sheet>
     </FormikProvider>
   );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlocksFrom, useRules } from '@api/services/schedule';
 import { useSessionsBetween } from '@api/services/sessions';
-import { Button, Card, Loaded, Page, Row, Stack } from '@components/ui';
+import { Button, Card, Columns, Loaded, Page } from '@components/ui';
 import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 import { layOutWeek, startOfWeek } from '#rules/schedule/week.js';
@@ -40,20 +40,17 @@ export function ScheduleTab() {
 
   return (
     <Page refreshes={queries}>
-      <Row gap="sm">
-        <Stack grow>
-          <Button compact icon="plus" title={t('addRule')} onPress={() => setAdding('rule')} />
-        </Stack>
-        <Stack grow>
-          <Button
-            compact
-            variant="outlined"
-            icon="calendar-remove-outline"
-            title={t('addBlock')}
-            onPress={() => setAdding('block')}
-          />
-        </Stack>
-      </Row>
+      <Columns gap="sm">
+        <Button compact icon="plus" title={t('addRule')} onPress={() => setAdding('rule')} />
+
+        <Button
+          compact
+          variant="outlined"
+          icon="calendar-remove-outline"
+          title={t('addBlock')}
+          onPress={() => setAdding('block')}
+        />
+      </Columns>
       <WeekSwitch sunday={sunday} weeksAhead={weeksAhead} onChange={setWeeksAhead} />
       <Loaded
         query={{ ...awaited, refetch: () => Promise.all(queries.map(query => query.refetch())) }}

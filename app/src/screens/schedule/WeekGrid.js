@@ -57,7 +57,7 @@ function DayColumn({ day, hours }) {
       {day.sessions.map(session => (
         <Tappable
           key={session.id}
-          label={`${session.patient_name}, ${formats.dateTime(session.starts_at)}`}
+          label={`${formats.at(session.starts_at, 'h:mm')} ${session.patient_name}, ${formats.dateTime(session.starts_at)}`}
           style={[styles.span, styles.booked, styles.session, placeOf(session, hours)]}
           onPress={() => navigation.navigate('Session', { sessionId: session.id })}
         >
@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   centred: { alignItems: 'center', justifyContent: 'center' },
-  session: { minWidth: 0, minHeight: 0, borderColor: colors.card },
+  session: { minWidth: 0, minHeight: 0, borderStartWidth: 0, borderEndWidth: 0, borderColor: colors.card },
   open: { backgroundColor: colors.tint, borderColor: colors.tealLight },
   booked: { backgroundColor: colors.teal, borderColor: colors.teal },
   blocked: { backgroundColor: tones.warning.fill, borderColor: tones.warning.edge },

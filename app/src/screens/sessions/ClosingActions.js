@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useSessionMove } from '@api/services/sessions';
 import { ReasonSheet } from '@components/ReasonSheet';
 import { Button, Hint, Stack, Text } from '@components/ui';
+import { useFormats } from '@hooks/useFormats';
 import { useNow } from '@hooks/useNow';
 import { ask } from '@store/overlays';
+import { isLateCancellation } from '#rules/money/ledger.js';
 import { isUnfinished, needsAction, tookPlace, whyNotCancel, whyNotNoShow } from '#rules/sessions/moves.js';
 
 /** The ways to close a session from outside its call. */
 export function ClosingActions({ session }) {
   const { t, i18n } = useTranslation('sessions');
+  const formats = useFormats();
   const now = useNow();
   const cancellation = useSessionMove(session.id, 'cancel');
   const noShow = useSessionMove(session.id, 'no-show');
@@ -59,7 +62,14 @@ export function ClosingActions({ session }) {
           onConfirm={cancellation.mutateAsync}
           onClose={() => setCancelling(false)}
         >
-          <Text>{t(session.payment_status === 'paid' ? 'cancel.paid' : 'cancel.unpaid')}</Text>
+          <Text>
+            {t(`cancel.${session.payment_status}`, {
+              amount: formats.money(session.price_minor, session.currency),
+            })}
+          </Text>
+          {session.payment_status === 'paid' && isLateCancellation(session, now) && (
+            <Hint>{t('cancel.late')}</Hint>
+          )}
         </ReasonSheet>
       )}
     </Stack>

@@ -6,6 +6,8 @@ import { Avatar, Badge, Button, Card, Fact, ListRow, Loaded, Notice, Page } from
 import { useFormats } from '@hooks/useFormats';
 import { isUnfinished } from '#rules/sessions/moves.js';
 import { ClosingActions } from './ClosingActions';
+import { notesParamsOf } from './notes-params';
+import { PatientContacts } from './PatientContacts';
 
 const PAYMENT_TONES = { unpaid: 'warning', paid: 'success', refunded: 'neutral' };
 const EXPLAINED_OUTCOMES = ['tooShort', 'dropped', 'unconfirmed'];
@@ -37,6 +39,7 @@ export function SessionScreen({ navigation, route }) {
                   subtitle={t('openPatient')}
                   onPress={() => navigation.navigate('Patient', { patientId: session.patient_id })}
                 />
+                <PatientContacts patientId={session.patient_id} />
               </Card>
               <Card>
                 <Fact label={t('facts.status')}>
@@ -74,13 +77,7 @@ export function SessionScreen({ navigation, route }) {
                 variant={session.status === 'completed' ? 'filled' : 'outlined'}
                 icon="note-edit-outline"
                 title={t('notes:open')}
-                onPress={() =>
-                  navigation.push('Notes', {
-                    sessionId,
-                    patientId: session.patient_id,
-                    patientName: session.patient_name,
-                  })
-                }
+                onPress={() => navigation.push('Notes', notesParamsOf(session))}
               />
               <ClosingActions session={session} />
             </>

@@ -1,3 +1,4 @@
 import { AccountSettings } from './AccountSettings';
+import { DataDeletion } from './DataDeletion';
 
-export const settingsScreens = { Settings: AccountSettings };
+export const settingsScreens = { Settings: AccountSettings, DataDeletion };

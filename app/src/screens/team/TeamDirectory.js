@@ -1,43 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '@api/services/team';
-import { Screen } from '@components/Screen';
-import { Avatar, Badge, Card, ListPage, ListRow, SearchInput } from '@components/ui';
-import { useProvider } from '@store/account';
+import { Badge, Button, Card, ListPage, SearchInput, Stack } from '@components/ui';
+import { hasPractice } from '#rules/accounts/licence.js';
 import { searchKey } from '#rules/text.js';
+import { ColleagueRow } from './ColleagueRow';
 
-export function TeamDirectory() {
+export function TeamDirectory({ header, provider }) {
   const { t } = useTranslation('team');
-  const provider = useProvider();
-  const team = useTeam();
+  const navigation = useNavigation();
   const [search, setSearch] = useState('');
+  const words = searchKey(search).split(' ').filter(Boolean);
+  const searching = words.length > 0;
+  const team = useTeam({ whole: searching });
 
-  const specialtyOf = colleague => t(`common:specialty.${colleague.specialty}`);
-  const matches = colleague =>
-    searchKey(`${colleague.full_name} ${specialtyOf(colleague)}`).includes(searchKey(search));
-  const empty = search
-    ? { icon: 'magnify', title: t('common:noMatches'), hint: t('noMatchesHint') }
-    : { icon: 'account-group-outline', title: t('empty'), hint: t('emptyHint') };
+  function matches(colleague) {
+    const known = searchKey(`${colleague.full_name} ${t(`common:specialty.${colleague.specialty}`)}`);
+    return words.every(word => known.includes(word));
+  }
+
+  function actionFor(colleague) {
+    if (colleague.id === provider.id) return <Badge tone="info" text={t('you')} />;
+    return (
+      hasPractice(provider) && (
+        <Button
+          compact
+          variant="tinted"
+          title={t('refer')}
+          label={t('referTo', { name: colleague.full_name })}
+          onPress={() => navigation.navigate('Referral', { colleague })}
+        />
+      )
+    );
+  }
 
   return (
-    <Screen title={t('common:places.Team')}>
-      <ListPage
-        query={team}
-        data={team.data?.filter(matches)}
-        header={<SearchInput label={t('search')} value={search} onChangeText={setSearch} />}
-        empty={empty}
-        renderItem={colleague => (
-          <Card>
-            <ListRow
-              own
-              leading={<Avatar name={colleague.full_name} />}
-              title={colleague.full_name}
-              subtitle={specialtyOf(colleague)}
-              trailing={colleague.id === provider.id && <Badge tone="info" text={t('you')} />}
-            />
-          </Card>
-        )}
-      />
-    </Screen>
+    <ListPage
+      query={team}
+      data={searching ? team.data?.filter(matches) : team.data}
+      header={
+        <Stack>
+          {header}
+          <SearchInput label={t('search')} value={search} onChangeText={setSearch} />
+        </Stack>
+      }
+      empty={
+        searching
+          ? { icon: 'magnify', title: t('common:noMatches'), hint: t('noMatchesHint') }
+          : { icon: 'account-group-outline', title: t('empty'), hint: t('emptyHint') }
+      }
+      renderItem={colleague => (
+        <Card>
+          <ColleagueRow colleague={colleague} trailing={actionFor(colleague)} />
+        </Card>
+      )}
+    />
   );
 }

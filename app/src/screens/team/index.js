@@ -1,3 +1,4 @@
-import { TeamDirectory } from './TeamDirectory';
+import { ReferralForm } from './ReferralForm';
+import { TeamScreen } from './TeamScreen';
 
-export const teamScreens = { Team: TeamDirectory };
+export const teamScreens = { Team: TeamScreen, Referral: ReferralForm };

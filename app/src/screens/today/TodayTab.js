@@ -8,6 +8,7 @@ import { useProvider } from '@store/account';
 import { expiryWarningDays } from '#rules/accounts/licence.js';
 import { isUnfinished, needsAction, whyNotJoin } from '#rules/sessions/moves.js';
 import { dateIn, endOfDate, startOfDate, toMs } from '#rules/time.js';
+import { LateRemindersNotice } from './LateRemindersNotice';
 import { UpNext } from './UpNext';
 
 const SessionGroup = ({ title, hint, sessions, dated }) =>
@@ -57,6 +58,7 @@ export function TodayTab({ navigation }) {
           />
         </Notice>
       )}
+      {next && <LateRemindersNotice />}
       <Loaded query={unfinished}>
         {sessions => (
           <>

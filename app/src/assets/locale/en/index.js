@@ -4,6 +4,7 @@ export { default as chat } from './chat.json';
 export { default as common } from './common.json';
 export { default as documents } from './documents.json';
 export { default as finances } from './finances.json';
+export { default as lock } from './lock.json';
 export { default as notes } from './notes.json';
 export { default as patients } from './patients.json';
 export { default as plans } from './plans.json';

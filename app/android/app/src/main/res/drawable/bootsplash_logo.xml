@@ -1,9 +1,8 @@
+<!-- Written by scripts/draw-icons.js. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
-    android:width="288dp"
-    android:height="288dp"
-    android:viewportWidth="288"
-    android:viewportHeight="288">
-    <path
-        android:fillColor="#FFFFFF"
-        android:pathData="M116,104h56a20,20 0,0 1,20 20v28a20,20 0,0 1,-20 20h-36l-20,18v-18a20,20 0,0 1,-20 -20v-28a20,20 0,0 1,20 -20z" />
+    android:width="288dp" android:height="288dp"
+    android:viewportWidth="300" android:viewportHeight="300">
+    <group android:translateX="100" android:translateY="100">
+        <path android:fillColor="#FFFFFF" android:fillType="evenOdd" android:pathData="M22,8 H78 A20,20 0 0,1 98,28 V60 A20,20 0 0,1 78,80 H44 L22,98 V80 A20,20 0 0,1 2,60 V28 A20,20 0 0,1 22,8 Z M50,65 C40,57 28,49 28,38 C28,24 45,21 50,34 C55,21 72,24 72,38 C72,49 60,57 50,65 Z" />
+    </group>
 </vector>

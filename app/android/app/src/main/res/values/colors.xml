@@ -1,3 +1,3 @@
 <resources>
-    <color name="bootsplash_background">#27798D</color>
+    <color name="teal">#27798D</color>
 </resources>

@@ -1,0 +1,6 @@
+export const biometrics = {
+  enrol: async () => {},
+  isEnrolled: async () => false,
+  confirm: async () => false,
+  forget: async () => {},
+};

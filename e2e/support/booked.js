@@ -1,0 +1,24 @@
+import { openApp } from './browser.js';
+
+/** Signs a new provider in, who has one booking. Moves to the next morning first, so that it is not past midnight. */
+export async function openWithBooking(
+  clinic,
+  context,
+  { inMinutes, patient: details, prepare, ...options } = {},
+) {
+  const morning = new Date(clinic.now());
+  morning.setUTCHours(24 + 6, 0, 0, 0);
+  await clinic.advanceTo(morning);
+  const provider = await clinic.provider({ language: options.language ?? 'en' });
+  const patient = await clinic.patient({ allergies: 'Penicillin', ...details });
+  const session = await clinic.book(provider, { patient, inMinutes });
+  const app = await openApp(clinic, options);
+  context.after(app.close);
+  if (prepare) {
+    await prepare(app.page.context());
+    await app.page.reload();
+  }
+  await app.signIn(provider);
+  const stored = () => clinic.patientApp.get(`/patient-service/sessions/${session.id}`);
+  return { app, t: app.t, provider, session, stored };
+}
