@@ -18,8 +18,8 @@ async function bookMorning(clinic, provider, patient) {
     .orderBy('starts_at')
     .execute();
   for (const session of booked) await holdVisit(earlierBy(clinic.context, 0), provider, session);
-  const today = dateIn(clinic.now(), provider.timezone);
-  const tuesday = addDays(today, (TUESDAY + 7 - weekdayOf(today)) % 7 || 7);
+  const lastBooked = dateIn(booked.at(-1).ends_at, provider.timezone);
+  const tuesday = addDays(lastBooked, (TUESDAY + 7 - weekdayOf(lastBooked)) % 7 || 7);
   const nine = wallClockInstant(tuesday, 9 * 60, provider.timezone);
   await clinic.advanceTo(nine - 9 * MINUTE);
 
