@@ -6,6 +6,7 @@ import { scrubBreadcrumb, scrubEvent } from '#rules/crash-reports.js';
 import { MINUTE } from '#rules/time.js';
 import { startChat } from '#test/chatting.js';
 import { clinicForTests } from '#test/clinic.js';
+import { advanceToMorning } from './support/booked.js';
 import { withChat } from './support/chatting.js';
 import { storageOf, waitUntilStored } from './support/device.js';
 import { openAppOnLink } from './support/link.js';
@@ -50,6 +51,7 @@ function crashReport(urls, callbacks) {
 }
 
 test("a patient's name, a note and a message reach no storage, log, notification or crash report", async context => {
+  await advanceToMorning(clinic);
   const provider = await clinic.provider();
   const chat = await startChat(clinic, provider, { patient: { full_name: NAME }, inMinutes: 20 });
   const app = withChat(await openAppOnLink(context, clinic), chat);

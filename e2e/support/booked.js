@@ -1,14 +1,19 @@
 import { openApp } from './browser.js';
 
-/** Signs a new provider in, who has one booking. Moves to the next morning first, so that it is not past midnight. */
+/** Late in the evening, a booking made a little ahead would fall past midnight and off Today. */
+export function advanceToMorning(clinic) {
+  const morning = new Date(clinic.now());
+  morning.setUTCHours(24 + 6, 0, 0, 0);
+  return clinic.advanceTo(morning);
+}
+
+/** Signs a new provider in, who has one booking today. */
 export async function openWithBooking(
   clinic,
   context,
   { inMinutes, patient: details, prepare, ...options } = {},
 ) {
-  const morning = new Date(clinic.now());
-  morning.setUTCHours(24 + 6, 0, 0, 0);
-  await clinic.advanceTo(morning);
+  await advanceToMorning(clinic);
   const provider = await clinic.provider({ language: options.language ?? 'en' });
   const patient = await clinic.patient({ allergies: 'Penicillin', ...details });
   const session = await clinic.book(provider, { patient, inMinutes });
